@@ -1,0 +1,11 @@
+export type SequenceNote = {
+  startBeat: number;
+  durationBeats: number;
+  /** A MIDI note number: 60 is C4. */
+  noteNumber: number;
+  /** In [0, 1]. */
+  velocity: number;
+};
+
+/** A musical line that the engine loops. */
+export type Sequence = { tempoBpm: number; lengthBeats: number; notes: readonly SequenceNote[] };

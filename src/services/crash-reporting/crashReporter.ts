@@ -1,0 +1,6 @@
+export type ErrorContext = "sync" | "billing" | "storage" | "audio" | "render";
+
+export interface CrashReporter {
+  setUserId(userId: string | null): void;
+  reportError(error: unknown, context: ErrorContext): void;
+}

@@ -1,0 +1,6 @@
+declare module "*.css";
+
+declare module "*.mp3" {
+  const asset: number;
+  export default asset;
+}
