@@ -1,5 +1,5 @@
 import type { ControlDefinition } from "./controlDefinition";
-import { isParameterId, PARAMETERS } from "./parameters";
+import { isParameterId, PARAMETER_IDS, PARAMETERS } from "./parameters";
 import {
   MAX_MATRIX_SLOTS,
   type ControlId,
@@ -10,6 +10,9 @@ import {
 } from "./patchParams";
 import { getAtPath, setAtPath } from "./objectPaths";
 import { getRouteId, isRouteId, ROUTES } from "./routes";
+
+/** The parameters, then every route. The engine identifies a control by its index in this list. */
+export const CONTROL_IDS: readonly ControlId[] = [...PARAMETER_IDS, ...(Object.keys(ROUTES) as RouteId[])];
 
 export function isControlId(id: string): id is ControlId {
   return isParameterId(id) || isRouteId(id);

@@ -1,3 +1,6 @@
+/** The engine holds a sequence in a buffer of this fixed size. */
+export const MAX_SEQUENCE_NOTES = 1024;
+
 export type SequenceNote = {
   startBeat: number;
   durationBeats: number;

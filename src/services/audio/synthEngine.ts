@@ -5,6 +5,8 @@ export const SCOPE_SAMPLE_COUNT = 128;
 export const SPECTRUM_BAND_COUNT = 36;
 export const SPECTRUM_MIN_HZ = 40;
 export const SPECTRUM_MAX_HZ = 20000;
+/** The level of a silent band. */
+export const SPECTRUM_FLOOR_DB = -120;
 
 export interface SynthEngine {
   /** Rejects when the audio device cannot start. Does nothing while the output runs. */
