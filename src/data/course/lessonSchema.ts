@@ -1,0 +1,140 @@
+import { z } from "zod";
+
+import { PLOT_KINDS } from "@/domain/course/steps";
+
+import { controlIdSchema, patchOverridesSchema, textSchema } from "./parseContent";
+
+export const MAX_TOLERANCE = 0.2;
+
+const soundSchema = patchOverridesSchema.refine(
+  (patch) => patch?.gainDb === undefined,
+  "gainDb must be omitted, because it holds the generated loudness trim",
+);
+const controlsSchema = z.array(controlIdSchema).min(1);
+const toleranceSchema = z.record(controlIdSchema, z.number().positive().max(MAX_TOLERANCE)).optional();
+
+const stepFields = {
+  id: textSchema,
+  title: textSchema,
+  narration: textSchema.optional(),
+  /** Defaults to the lesson's sequence. */
+  sequence: textSchema.optional(),
+  plot: z.enum(PLOT_KINDS).optional(),
+  isLoudnessSubject: z.boolean().optional(),
+  controls: controlsSchema,
+};
+
+const narrationStepSchema = z.strictObject({
+  ...stepFields,
+  kind: z.literal("narration"),
+  narration: textSchema,
+  controls: z.array(controlIdSchema).default([]),
+  patchA: soundSchema.optional(),
+  examples: z
+    .array(z.strictObject({ label: textSchema, patch: soundSchema }))
+    .min(2)
+    .max(6)
+    .optional(),
+});
+
+const tryStepSchema = z.strictObject({
+  ...stepFields,
+  kind: z.literal("try"),
+  narration: textSchema,
+  patchA: soundSchema.optional(),
+});
+
+const abChoiceStepSchema = z.strictObject({
+  ...stepFields,
+  kind: z.literal("abChoice"),
+  patchA: soundSchema,
+  patchB: soundSchema,
+  correct: z.enum(["A", "B"]),
+  measure: textSchema,
+  explanation: textSchema,
+});
+
+const identifyEffectStepSchema = z
+  .strictObject({
+    ...stepFields,
+    kind: z.literal("identifyEffect"),
+    patchA: soundSchema,
+    options: z
+      .array(z.strictObject({ id: textSchema, label: textSchema, patch: soundSchema.optional() }))
+      .min(2)
+      .max(6),
+    correct: textSchema,
+    explanation: textSchema,
+  })
+  .refine(({ options, correct }) => options.some((option) => option.id === correct), {
+    path: ["correct"],
+    error: "correct must be the id of an option",
+  })
+  .refine(
+    ({ options, correct }) =>
+      options.every((option) => (option.id === correct) === (option.patch === undefined)),
+    {
+      path: ["options"],
+      error:
+        "each wrong option must have a patch, and the correct option must have none because it plays patchA",
+    },
+  );
+
+const patchMatchStepSchema = z.strictObject({
+  ...stepFields,
+  kind: z.literal("patchMatch"),
+  /** The starting values of `controls`. Every other control holds the target's value. */
+  patchA: soundSchema.optional(),
+  targetPatch: soundSchema,
+  tolerance: toleranceSchema,
+  explanation: textSchema,
+});
+
+const stepSchema = z.discriminatedUnion("kind", [
+  narrationStepSchema,
+  tryStepSchema,
+  abChoiceStepSchema,
+  identifyEffectStepSchema,
+  patchMatchStepSchema,
+]);
+
+/** `basePatch` overrides the init patch, and each patch of a step overrides `basePatch`. */
+export const lessonSchema = z
+  .strictObject({
+    id: textSchema,
+    moduleId: z.int().positive(),
+    title: textSchema,
+    outcome: textSchema,
+    narrationAsset: textSchema,
+    backingTrackAsset: textSchema,
+    sequence: textSchema,
+    basePatch: soundSchema,
+    steps: z.array(stepSchema).min(1),
+  })
+  .superRefine(({ id: lessonId, steps }, context) => {
+    steps.forEach(({ id }, stepIndex) => {
+      const isUnique = steps.findIndex((step) => step.id === id) === stepIndex;
+      if (isUnique && id.startsWith(`${lessonId}.`)) return;
+      context.addIssue({
+        code: "custom",
+        path: ["steps", stepIndex, "id"],
+        message: `id must be unique and start with "${lessonId}.", got "${id}"`,
+      });
+    });
+  });
+
+/** `targetPatch` overrides the init patch. */
+export const checkpointSchema = z.strictObject({
+  actId: z.int().positive(),
+  description: textSchema,
+  backingTrackAsset: textSchema,
+  sequence: textSchema,
+  targetPatch: soundSchema,
+  gradedControls: controlsSchema,
+  tolerance: toleranceSchema,
+  explanation: textSchema,
+});
+
+export type StepFile = z.infer<typeof stepSchema>;
+export type LessonFile = z.infer<typeof lessonSchema>;
+export type CheckpointFile = z.infer<typeof checkpointSchema>;
