@@ -1,0 +1,71 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { use, type ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { PaletteContext } from "./palette";
+import { BRAND_PALETTE, COLORS, type Palette } from "./tokens";
+
+/** Pads content and, on a tablet, centers it at a readable width. */
+export const CONTENT_COLUMN_CLASSES = "w-full max-w-content self-center px-4";
+
+export type ScreenLayoutProps = {
+  children: ReactNode;
+  palette?: Palette;
+  /** Fills the screen with the palette's base color, as the lesson player does. */
+  isFullBleed?: boolean;
+  /** Stays above the content. */
+  header?: ReactNode;
+  /** Stays below the content and above the on-screen keyboard. */
+  footer?: ReactNode;
+  /**
+   * `scroll` and `fixed` put the content in the padded column, which grows to fill the screen.
+   * `bare` leaves padding and scrolling to the content, such as a virtualized list.
+   */
+  contentMode?: "scroll" | "fixed" | "bare";
+};
+
+export function ScreenLayout({
+  children,
+  palette = BRAND_PALETTE,
+  isFullBleed = false,
+  header,
+  footer,
+  contentMode = "scroll",
+}: ScreenLayoutProps) {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+
+  return (
+    <PaletteContext value={palette}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{ flex: 1, backgroundColor: isFullBleed ? palette.base : COLORS.background }}
+      >
+        <View
+          className="flex-1"
+          style={{
+            paddingTop: insets.top,
+            paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          }}
+        >
+          {header ? <View className={`${CONTENT_COLUMN_CLASSES} py-2`}>{header}</View> : null}
+          {contentMode === "scroll" && (
+            <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
+              <View className={`${CONTENT_COLUMN_CLASSES} grow gap-4 pb-4 ${header ? "" : "pt-4"}`}>
+                {children}
+              </View>
+            </ScrollView>
+          )}
+          {contentMode === "fixed" && (
+            <View className={`${CONTENT_COLUMN_CLASSES} flex-1 gap-3`}>{children}</View>
+          )}
+          {contentMode === "bare" && <View className="flex-1">{children}</View>}
+          {footer ? <View className={`${CONTENT_COLUMN_CLASSES} gap-2 pb-3 pt-2`}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </PaletteContext>
+  );
+}

@@ -1,0 +1,18 @@
+import type { Config } from "tailwindcss";
+
+import { CARD_RADIUS, COLORS, CONTENT_MAX_WIDTH } from "./src/components/ui/tokens";
+
+export default {
+  content: ["./src/**/*.tsx", "./dev/*.tsx", "./dev/menu/**/*.tsx"],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's type declaration is not a module.
+  presets: [require("nativewind/preset")],
+  // The app has one appearance. With the default, "media", NativeWind throws when Expo sets that appearance.
+  darkMode: "class",
+  theme: {
+    colors: { ...COLORS, transparent: "transparent" },
+    extend: {
+      borderRadius: { card: `${CARD_RADIUS}px` },
+      maxWidth: { content: `${CONTENT_MAX_WIDTH}px` },
+    },
+  },
+} satisfies Config;
