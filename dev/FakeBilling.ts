@@ -1,4 +1,5 @@
-import type { Entitlement } from "@/domain/entitlement";
+import type { Entitlement } from "@/domain/access/entitlement";
+import { DAY_MS, formatTimestamp } from "@/domain/time";
 import {
   BillingError,
   type BillingService,
@@ -22,7 +23,6 @@ import {
 export const BILLING_OUTCOMES = ["succeed", "pending", "cancel", "fail", "offline", "unavailable"] as const;
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const TRIAL_DAYS = 7;
 const PERIOD_DAYS: Record<PlanId, number> = { yearly: 365, monthly: 30 };
 
@@ -84,7 +84,8 @@ export class FakeBilling implements BillingService {
   /** Changes the subscription as the store would. Without one, it starts from a yearly subscription. */
   changeSubscription(changes: Partial<Entitlement>): void {
     const subscription = this.account.subscription ?? this.startSubscription("yearly", { isOnDevice: true });
-    const entitlement = { ...subscription.entitlement, ...changes };
+    const updatedAt = formatTimestamp(this.clock.getTimeMs());
+    const entitlement = { ...subscription.entitlement, updatedAt, ...changes };
     this.updateAccount({ subscription: { ...subscription, entitlement } });
     this.updates.emit();
   }
@@ -154,13 +155,15 @@ export class FakeBilling implements BillingService {
   private startSubscription(planId: PlanId, { isOnDevice }: { isOnDevice: boolean }): Subscription {
     const isTrial = planId === "yearly" && this.account.isTrialEligible;
     const periodDays = isTrial ? TRIAL_DAYS : PERIOD_DAYS[planId];
+    const nowMs = this.clock.getTimeMs();
     const subscription: Subscription = {
       id: `fake-${Math.random().toString(36).slice(2)}`,
       entitlement: {
         plan: planId,
         status: isTrial ? "trialing" : "active",
-        currentPeriodEnd: new Date(this.clock.getTimeMs() + periodDays * DAY_MS).toISOString(),
+        currentPeriodEnd: formatTimestamp(nowMs + periodDays * DAY_MS),
         willRenew: true,
+        updatedAt: formatTimestamp(nowMs),
       },
       isOnDevice,
       isFinished: false,
@@ -175,6 +178,7 @@ export class FakeBilling implements BillingService {
 }
 
 function createPurchase({ id, entitlement }: Subscription): StorePurchase {
-  const signedTransaction = JSON.stringify({ subscriptionId: id, ...entitlement });
+  const { plan, status, currentPeriodEnd, willRenew } = entitlement;
+  const signedTransaction = JSON.stringify({ subscriptionId: id, plan, status, currentPeriodEnd, willRenew });
   return { id, entitlement, receipt: { store: "apple", signedTransaction } };
 }

@@ -1,4 +1,4 @@
-import type { Entitlement } from "@/domain/entitlement";
+import type { Entitlement } from "@/domain/access/entitlement";
 
 import type { Unsubscribe } from "../subscription";
 

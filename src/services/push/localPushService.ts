@@ -1,0 +1,80 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+
+import { withTimeout } from "../withTimeout";
+import type { PushService } from "./pushService";
+
+/** Names both the notification and its Android channel. Scheduling under the same id replaces the reminder. */
+const REMINDER_ID = "daily-reminder";
+const TOKEN_TIMEOUT_MS = 5000;
+
+export const localPushService: PushService = {
+  async getPermission() {
+    // Android 13 reports the status "denied" before the first prompt, so `status` cannot be used.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return "granted";
+    return canAskAgain ? "undetermined" : "denied";
+  },
+
+  async requestPermission() {
+    await createReminderChannel();
+    const { granted } = await Notifications.requestPermissionsAsync({
+      ios: { allowAlert: true, allowSound: true },
+    });
+    return granted ? "granted" : "denied";
+  },
+
+  async getToken() {
+    try {
+      const request = Notifications.getDevicePushTokenAsync();
+      return (await withTimeout(request, TOKEN_TIMEOUT_MS, "Reading the device push token")).data;
+    } catch {
+      // Android has no token in a build without Firebase settings, and iOS does not answer while offline.
+      return null;
+    }
+  },
+
+  async scheduleDaily(time) {
+    const match = /^([01]\d|2[0-3]):([0-5]\d)$/.exec(time);
+    if (!match) throw new Error(`time must be "HH:mm", got "${time}"`);
+
+    await createReminderChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: REMINDER_ID,
+      content: {
+        title: "Today's Daily Patch is ready",
+        body: "One new sound, a couple of minutes. Can you build it by ear?",
+        sound: true,
+      },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DAILY,
+        channelId: REMINDER_ID,
+        hour: Number(match[1]),
+        minute: Number(match[2]),
+      },
+    });
+  },
+
+  cancelDaily: () => Notifications.cancelScheduledNotificationAsync(REMINDER_ID),
+
+  addReminderTapListener(listener) {
+    function handleResponse(response: Notifications.NotificationResponse | null) {
+      if (response?.notification.request.identifier !== REMINDER_ID) return;
+      Notifications.clearLastNotificationResponse();
+      listener();
+    }
+
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    handleResponse(Notifications.getLastNotificationResponse());
+    return () => subscription.remove();
+  },
+};
+
+/** Android shows no permission prompt until a channel exists. */
+async function createReminderChannel(): Promise<void> {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(REMINDER_ID, {
+    name: "Daily reminder",
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
