@@ -48,3 +48,7 @@ export function selectEntitlement(sources: EntitlementSources, nowMs: number): E
   if (server.status === "none") return store;
   return store.updatedAt >= server.updatedAt ? store : server;
 }
+
+export function hasPro(sources: EntitlementSources, nowMs: number): boolean {
+  return grantsPro(selectEntitlement(sources, nowMs), nowMs);
+}

@@ -1,7 +1,13 @@
 import { compareValues } from "../compare";
 import type { ProgressEvent } from "../progress/events";
 import { formatTimestamp, type Timestamp } from "../time";
-import type { DailyAttempt, LessonProgress, RecordVersion, SyncRecord } from "./records";
+import {
+  getRecordId,
+  type DailyAttempt,
+  type LessonProgress,
+  type RecordVersion,
+  type SyncRecord,
+} from "./records";
 
 export function compareVersions(left: RecordVersion, right: RecordVersion): number {
   return compareValues(left.updatedAt, right.updatedAt) || compareValues(left.entryId, right.entryId);
@@ -32,6 +38,17 @@ export function mergeRecords(left: SyncRecord, right: SyncRecord): SyncRecord {
     return { ...newer, value: mergeDailyAttempts(newer.value, older.value) };
   }
   return newer;
+}
+
+/** Merges each of `records` with its counterpart in `storedRecords`, which is keyed by record id. */
+export function mergeWithStored(
+  records: readonly SyncRecord[],
+  storedRecords: ReadonlyMap<string, SyncRecord>,
+): SyncRecord[] {
+  return records.map((record) => {
+    const stored = storedRecords.get(getRecordId(record));
+    return stored ? mergeRecords(stored, record) : record;
+  });
 }
 
 function clampTimestamp(timestamp: Timestamp, maxTimeMs: number): Timestamp {

@@ -83,3 +83,9 @@ export type RecordContent = {
 export type RecordVersion = { updatedAt: Timestamp; entryId: string };
 
 export type SyncRecord = RecordContent & RecordVersion;
+
+export type RecordKey = { type: RecordType; key: string };
+
+export function getRecordId({ type, key }: RecordKey): string {
+  return `${type}/${key}`;
+}

@@ -1,0 +1,31 @@
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+
+import type { Database } from "./database";
+
+const openFiles = new Map<string, SQLiteDatabase>();
+
+async function getOpenFile(fileName: string): Promise<SQLiteDatabase> {
+  const file = openFiles.get(fileName) ?? (await openDatabaseAsync(fileName));
+  openFiles.set(fileName, file);
+  return file;
+}
+
+export const sqliteDatabase: Database = {
+  async openFile(fileName) {
+    const file = await getOpenFile(fileName);
+    return {
+      async runStatement(sql, parameters = []) {
+        await file.runAsync(sql, parameters);
+      },
+      getRows: (sql, parameters = []) => file.getAllAsync(sql, parameters),
+    };
+  },
+
+  async deleteFile(fileName) {
+    // expo-sqlite refuses to delete a file that is open or missing.
+    const file = await getOpenFile(fileName);
+    await file.closeAsync();
+    openFiles.delete(fileName);
+    await deleteDatabaseAsync(fileName);
+  },
+};

@@ -1,0 +1,46 @@
+import { getActiveUser, runWrite, type ActionContext } from "../actionContext";
+import { removeActiveUser } from "./activeUser";
+import { runAuthorized } from "./runAuthorized";
+
+/** `unsynced`: nothing happened, because `unsyncedCount` changes exist only on this device. */
+export type SignOutResult = { outcome: "signedOut" } | { outcome: "unsynced"; unsyncedCount: number };
+
+/** Each action resolves to null when the device's data cannot be removed. */
+export function createSignOutActions(context: ActionContext) {
+  const { services, stores } = context;
+
+  function removeUser() {
+    return runWrite(context, "session", async () => {
+      if (context.activeUser) await removeActiveUser(context);
+      return true;
+    });
+  }
+
+  return {
+    /** Syncs first. Pass `discardUnsynced` once the learner has agreed to lose what did not sync. */
+    async signOut({ discardUnsynced = false } = {}): Promise<SignOutResult | null> {
+      if (!discardUnsynced) {
+        await context.syncScheduler.syncNow();
+        // The task runs after any write that is still in progress.
+        const { pendingCount, rejectedCount } = await context.enqueueTask(async () => stores.sync.getState());
+        const unsyncedCount = pendingCount + rejectedCount;
+        if (unsyncedCount > 0) return { outcome: "unsynced", unsyncedCount };
+      }
+
+      // Sign-out must work offline. The device forgets the token either way, and the server's session expires.
+      if (await services.network.isOnline()) await services.apiClient.signOut().catch(() => {});
+      return (await removeUser()) ? { outcome: "signedOut" } : null;
+    },
+
+    /** Rejects with an `ApiError`, and deletes nothing, when the server does not confirm. */
+    async deleteAccount() {
+      await runAuthorized(context, getActiveUser(context), () => services.apiClient.deleteAccount());
+      return removeUser();
+    },
+
+    async eraseGuestData() {
+      if (context.activeUser?.isGuest === false) throw new Error("eraseGuestData requires a guest session");
+      return removeUser();
+    },
+  };
+}
