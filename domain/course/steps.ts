@@ -25,6 +25,8 @@ type StepBase = {
   sequence: Sequence;
   /** The controls that the learner sets or, in a choice, whose values are revealed after the answer. */
   controls: ControlId[];
+  /** The option values that a selector offers, where the lesson has taught only some. The default is all of them. */
+  choices?: Partial<Record<ControlId, string[]>>;
   /** Defaults to the plot that explains the first control. */
   plot?: PlotKind;
   /** Set when the step is about loudness, so that its sounds share one trim. */

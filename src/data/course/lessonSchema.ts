@@ -1,6 +1,9 @@
 import { z } from "zod";
 
 import { PLOT_KINDS } from "@/domain/course/steps";
+import { getControlDefinition } from "@/domain/synth/controls";
+import type { ControlId } from "@/domain/synth/patchParams";
+import { findValueErrors } from "@/domain/synth/patchValidation";
 
 import { controlIdSchema, patchOverridesSchema, textSchema } from "./parseContent";
 
@@ -12,6 +15,15 @@ const soundSchema = patchOverridesSchema.refine(
 );
 const controlsSchema = z.array(controlIdSchema).min(1);
 const toleranceSchema = z.record(controlIdSchema, z.number().positive().max(MAX_TOLERANCE)).optional();
+const choicesSchema = z
+  .record(controlIdSchema, z.array(textSchema).min(2))
+  .superRefine((choices, context) => {
+    for (const [controlId, values] of Object.entries(choices)) {
+      const definition = getControlDefinition(controlId as ControlId);
+      const messages = values.flatMap((value) => findValueErrors(controlId, value, definition));
+      for (const message of messages) context.addIssue({ code: "custom", message });
+    }
+  });
 
 const stepFields = {
   id: textSchema,
@@ -19,6 +31,8 @@ const stepFields = {
   narration: textSchema.optional(),
   /** Defaults to the lesson's sequence. */
   sequence: textSchema.optional(),
+  /** What all the sounds of this step share. It overrides the lesson's `basePatch`. */
+  basePatch: soundSchema.optional(),
   plot: z.enum(PLOT_KINDS).optional(),
   isLoudnessSubject: z.boolean().optional(),
   controls: controlsSchema,
@@ -109,6 +123,7 @@ export const lessonSchema = z
     backingTrackAsset: textSchema,
     sequence: textSchema,
     basePatch: soundSchema,
+    choices: choicesSchema.optional(),
     steps: z.array(stepSchema).min(1),
   })
   .superRefine(({ id: lessonId, steps }, context) => {

@@ -24,7 +24,7 @@ function copyControls(source: PatchParams, destination: PatchParams, controlIds:
 }
 
 function resolveStep(step: StepFile, lesson: LessonFile, sources: ContentSources): Step {
-  const basePatch = createPatch(lesson.basePatch);
+  const basePatch = mergePatch(createPatch(lesson.basePatch), step.basePatch ?? {});
   const getPatch = (overrides: PatchOverrides = {}) => mergePatch(basePatch, overrides);
   const getTrim = (soundIndex: number) => sources.trims[step.id]?.[soundIndex] ?? NO_TRIM;
   const getSound = (overrides: PatchOverrides | undefined, soundIndex: number) =>
@@ -32,7 +32,7 @@ function resolveStep(step: StepFile, lesson: LessonFile, sources: ContentSources
 
   const { id, title, narration, controls, plot, isLoudnessSubject } = step;
   const sequence = sources.getSequence(step.sequence ?? lesson.sequence);
-  const base = { id, title, narration, controls, plot, isLoudnessSubject, sequence };
+  const base = { id, title, narration, controls, plot, isLoudnessSubject, sequence, choices: lesson.choices };
 
   switch (step.kind) {
     case "narration": {
@@ -45,7 +45,15 @@ function resolveStep(step: StepFile, lesson: LessonFile, sources: ContentSources
     case "try":
       return { ...base, kind: step.kind, startPatch: getPatch(step.patchA), trim: getTrim(0) };
     case "abChoice":
-      return { ...step, ...base, patchA: getSound(step.patchA, 0), patchB: getSound(step.patchB, 1) };
+      return {
+        ...base,
+        kind: step.kind,
+        patchA: getSound(step.patchA, 0),
+        patchB: getSound(step.patchB, 1),
+        correct: step.correct,
+        measure: step.measure,
+        explanation: step.explanation,
+      };
     case "identifyEffect":
       return {
         ...base,
