@@ -1,5 +1,6 @@
+import type { PatchMatchStep } from "../course/steps";
 import { clamp } from "../math";
-import type { ChoiceControl, NumberControl } from "../synth/controlDefinition";
+import type { ChoiceOption, NumberControl } from "../synth/controlDefinition";
 import { getControlDefinition, setControlValue } from "../synth/controls";
 import { formatControlValue } from "../synth/formatting";
 import type { ControlId, ControlValue, PatchParams } from "../synth/patchParams";
@@ -28,21 +29,29 @@ function getRegion(definition: NumberControl, targetValue: number): HintRegion {
 }
 
 /** Options are paired in list order, so the position in the pair is no clue. */
-function getOptionPair({ options }: ChoiceControl, targetValue: ControlValue): string[] {
+function getOptionPair(options: ChoiceOption[], targetValue: ControlValue): string[] {
   const targetIndex = options.findIndex(({ value }) => value === targetValue);
   const startIndex = Math.min(targetIndex - (targetIndex % 2), options.length - 2);
   return options.slice(startIndex, startIndex + 2).map(({ label }) => label);
 }
 
-export function getHint(goal: MatchGoal, attemptPatch: PatchParams, controlId: ControlId): Hint {
+export function getHint(
+  goal: MatchGoal & Pick<PatchMatchStep, "choices">,
+  attemptPatch: PatchParams,
+  controlId: ControlId,
+): Hint {
   const definition = getControlDefinition(controlId);
   const { targetValue } = gradeControl(goal, attemptPatch, controlId);
 
   switch (definition.kind) {
     case "switch":
       return { controlId, text: `${definition.name} is ${targetValue ? "on" : "off"} in the target.` };
-    case "choice":
-      return { controlId, text: `It's either ${getOptionPair(definition, targetValue).join(" or ")}.` };
+    case "choice": {
+      const options = definition.options.filter(
+        ({ value }) => goal.choices?.[controlId]?.includes(value) ?? true,
+      );
+      return { controlId, text: `It's either ${getOptionPair(options, targetValue).join(" or ")}.` };
+    }
     case "number": {
       const region = getRegion(definition, Number(targetValue));
       const formatValue = (value: number) =>
