@@ -54,9 +54,10 @@ function calculateGainDb(patch: PatchParams, trim: LoudnessTrim): number {
 function calculateUncertainty(patch: PatchParams, trim: LoudnessTrim): number {
   const origin = Object.entries(trim.origin ?? {}) as [ControlId, number][];
   const distances = origin.map(([controlId, originPosition]) => {
+    const definition = getControlDefinition(controlId);
     const distance = Math.abs(getCurvePosition(patch, controlId) - originPosition);
     // The options of a choice have no order, so each is equally far from the others.
-    return getControlDefinition(controlId).kind === "choice" ? Math.ceil(distance) : distance;
+    return definition.kind === "choice" ? Math.min(distance * (definition.options.length - 1), 1) : distance;
   });
   return distances.reduce((sum, distance) => sum + distance, 0) - Math.max(0, ...distances);
 }

@@ -56,6 +56,8 @@ export type IdentifyOption = LabeledSound & { id: string };
 /** The correct option's patch is the hidden sound. The others can be heard after the answer. */
 export type IdentifyEffectStep = StepBase & {
   kind: "identifyEffect";
+  /** Set when the question is "What changed?". It plays first, as Before, and the hidden sound is After. */
+  referencePatch?: PatchParams;
   options: IdentifyOption[];
   correct: string;
   explanation: string;

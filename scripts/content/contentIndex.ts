@@ -8,6 +8,7 @@ const BUNDLED_DIRECTORIES = [
   { name: "LESSON_FILES", directory: "content/lessons", extension: ".json", type: "unknown" },
   { name: "CHECKPOINT_FILES", directory: "content/checkpoints", extension: ".json", type: "unknown" },
   { name: "SEQUENCE_FILES", directory: "content/sequences", extension: ".json", type: "unknown" },
+  { name: "DAILY_FAMILY_FILES", directory: "content/daily", extension: ".json", type: "unknown" },
   { name: "TRIM_FILES", directory: "content/generated/trims", extension: ".json", type: "StepTrims" },
   {
     name: "CUE_FILES",

@@ -73,6 +73,8 @@ const identifyEffectStepSchema = z
     ...stepFields,
     kind: z.literal("identifyEffect"),
     patchA: soundSchema,
+    /** The sound before the change, when the question is "What changed?". */
+    patchB: soundSchema.optional(),
     options: z
       .array(z.strictObject({ id: textSchema, label: textSchema, patch: soundSchema.optional() }))
       .min(2)

@@ -8,7 +8,7 @@ import type { Sequence } from "@/domain/synth/sequence";
 import { getAct, getControlsTaughtThroughAct } from "./course";
 import type { CheckpointFile, LessonFile, StepFile } from "./lessonSchema";
 
-/** By step id, one trim for each of the step's sounds: its examples, A and B, its options, or its one editable sound. */
+/** By step id, a trim for each sound: the examples, A and B, the options and reference, or the one editable sound. */
 export type StepTrims = Record<string, LoudnessTrim[]>;
 
 export type ContentSources = { trims: StepTrims; getSequence: (sequenceId: string) => Sequence };
@@ -16,7 +16,11 @@ export type ContentSources = { trims: StepTrims; getSequence: (sequenceId: strin
 /** The trim generator resolves content with no trims, in order to measure it. */
 const NO_TRIM: LoudnessTrim = { gainDb: 0 };
 
-function copyControls(source: PatchParams, destination: PatchParams, controlIds: ControlId[]): PatchParams {
+export function copyControls(
+  source: PatchParams,
+  destination: PatchParams,
+  controlIds: ControlId[],
+): PatchParams {
   return controlIds.reduce(
     (patch, controlId) => setControlValue(patch, controlId, getControlValue(source, controlId)),
     destination,
@@ -58,6 +62,7 @@ function resolveStep(step: StepFile, lesson: LessonFile, sources: ContentSources
       return {
         ...base,
         kind: step.kind,
+        referencePatch: step.patchB && getSound(step.patchB, step.options.length),
         options: step.options.map((option, index) => ({
           ...option,
           patch: getSound(option.patch ?? step.patchA, index),
