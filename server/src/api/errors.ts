@@ -51,3 +51,12 @@ export class ApiError extends Error {
     this.retryAfterSeconds = options.retryAfterSeconds;
   }
 }
+
+export function createUnauthorizedError(): ApiError {
+  return new ApiError("unauthorized", "The Bearer token is missing, expired or revoked");
+}
+
+/** Describes the first issue, as "path: message". */
+export function describeValidationError({ issues: [issue] }: z.ZodError): string {
+  return [issue?.path.join("."), issue?.message].filter(Boolean).join(": ");
+}
