@@ -10,6 +10,15 @@ export class FakeAudioSession implements AudioSession {
   private readonly events = new Emitter<AudioSessionEvent>();
   private outputRoute: OutputRoute = "external";
 
+  /** On a phone, `realSession` holds audio focus, and its events arrive beside the simulated ones. */
+  constructor(private readonly realSession?: AudioSession) {
+    void realSession?.getOutputRoute().then((route) => this.setRoute(route));
+    realSession?.addListener((event) => {
+      if (event.type === "routeChanged") this.setRoute(event.route);
+      else this.events.emit(event);
+    });
+  }
+
   get route(): OutputRoute {
     return this.outputRoute;
   }
@@ -32,11 +41,13 @@ export class FakeAudioSession implements AudioSession {
 
   async activate() {
     if (this.isActivationRefused) throw new Error("Audio focus was refused (simulated)");
+    await this.realSession?.activate();
     this.isActive = true;
   }
 
   async deactivate() {
     this.isActive = false;
+    await this.realSession?.deactivate();
   }
 
   async getOutputRoute() {

@@ -3,6 +3,9 @@ import { z } from "zod";
 /** `.invalid` never resolves, so a build without a server works as a guest and sends nothing anywhere. */
 const DEFAULT_API_URL = "https://api.earshape.invalid";
 
+/** Links under this path of `appLinkHost` open the app. */
+export const APP_LINK_PATH = "/app";
+
 const buildSettingsSchema = z
   .object({
     apiUrl: z
