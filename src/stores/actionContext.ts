@@ -44,6 +44,10 @@ export function canSync(context: ActionContext, activeUser: ActiveUser): boolean
   return context.isRunning && context.activeUser === activeUser && activeUser.hasToken;
 }
 
+export function waitForQueuedTasks(context: ActionContext): Promise<void> {
+  return context.enqueueTask(async () => {});
+}
+
 /** Reads the clock and publishes the time, so that hooks evaluate new data at the time that it was written. */
 export function refreshTime({ services, stores }: ActionContext): number {
   const nowMs = services.clock.getTimeMs();

@@ -1,4 +1,4 @@
-import { getActiveUser, runWrite, type ActionContext } from "../actionContext";
+import { getActiveUser, runWrite, waitForQueuedTasks, type ActionContext } from "../actionContext";
 import { removeActiveUser } from "./activeUser";
 import { runAuthorized } from "./runAuthorized";
 
@@ -21,8 +21,8 @@ export function createSignOutActions(context: ActionContext) {
     async signOut({ discardUnsynced = false } = {}): Promise<SignOutResult | null> {
       if (!discardUnsynced) {
         await context.syncScheduler.syncNow();
-        // The task runs after any write that is still in progress.
-        const { pendingCount, rejectedCount } = await context.enqueueTask(async () => stores.sync.getState());
+        await waitForQueuedTasks(context);
+        const { pendingCount, rejectedCount } = stores.sync.getState();
         const unsyncedCount = pendingCount + rejectedCount;
         if (unsyncedCount > 0) return { outcome: "unsynced", unsyncedCount };
       }

@@ -1,0 +1,141 @@
+import type { AxiosAdapter } from "axios";
+
+import { FakeAppleAuth } from "@/dev/FakeAppleAuth";
+import { FakeNetwork } from "@/dev/FakeNetwork";
+import { FakeTokenStore } from "@/dev/FakeTokenStore";
+import type { Learner, SeededLearnerName } from "@/dev/seeded-learners/learners";
+import { seedLearner } from "@/dev/seeded-learners/seedLearner";
+import { INIT_PATCH } from "@/domain/synth/patch";
+import { createApiClient, type ApiClient } from "@/src/services/api/apiClient";
+import { createStores, type Stores } from "@/src/stores/createStores";
+import { selectHearts } from "@/src/stores/progress/progressSelectors";
+
+import { FakeApi } from "../fakes/FakeApi";
+import { FakeClock } from "../fakes/FakeClock";
+import { FakeCrashReporter } from "../fakes/FakeCrashReporter";
+import { FakeDatabase } from "../fakes/FakeDatabase";
+
+export const EMAIL = "ada@example.com";
+
+type DeviceOptions = {
+  api?: FakeApi;
+  clock?: FakeClock;
+  /** Replaces the transport to `api`. */
+  adapter?: AxiosAdapter;
+};
+
+const runningDevices = new Set<TestDevice>();
+
+afterEach(() => runningDevices.forEach((device) => device.stop()));
+
+/** The app without its screens: the real stores, storage and sync, on fake services. */
+export class TestDevice {
+  readonly appleAuth = new FakeAppleAuth();
+  readonly crashReporter = new FakeCrashReporter();
+  readonly database = new FakeDatabase();
+  readonly network = new FakeNetwork();
+  readonly tokenStore = new FakeTokenStore();
+  readonly api: FakeApi;
+  readonly apiClient: ApiClient;
+  readonly clock: FakeClock;
+  stores: Stores;
+
+  private stopStores?: () => void;
+
+  constructor({
+    clock = new FakeClock(),
+    api = new FakeApi(clock),
+    adapter = api.adapter,
+  }: DeviceOptions = {}) {
+    this.clock = clock;
+    this.api = api;
+    this.apiClient = createApiClient({ baseUrl: "", tokenStore: this.tokenStore, adapter });
+    this.stores = createStores(this);
+  }
+
+  get session() {
+    return this.stores.session.getState();
+  }
+
+  get progress() {
+    return this.stores.progress.getState();
+  }
+
+  get totals() {
+    return this.progress.totals;
+  }
+
+  get hearts() {
+    return selectHearts(this.stores);
+  }
+
+  get presets() {
+    return this.stores.presets.getState().presets;
+  }
+
+  get presetNames() {
+    return this.presets.map(({ name }) => name).sort();
+  }
+
+  get syncState() {
+    return this.stores.sync.getState();
+  }
+
+  /** Kills the app if it is running, starts it on the same storage, and waits for the launch and its sync. */
+  async launch(): Promise<this> {
+    this.stop();
+    this.stores = createStores(this);
+    this.stopStores = this.stores.start();
+    runningDevices.add(this);
+    await this.stores.syncNow();
+    return this;
+  }
+
+  stop(): void {
+    this.stopStores?.();
+    runningDevices.delete(this);
+  }
+
+  /** Lets `durationMs` pass while the app is in the background. */
+  async advanceTime(durationMs: number): Promise<void> {
+    this.clock.shiftTime(durationMs);
+    await this.stores.handleForeground();
+  }
+
+  async signIn(email = EMAIL): Promise<void> {
+    await this.stores.sessionActions.requestSignInCode(email);
+    await this.stores.sessionActions.signInWithCode(email, this.api.getLastCode(email));
+    await this.stores.syncNow();
+  }
+
+  completeLesson(lessonId = "m01-l1") {
+    return this.stores.progressActions.completeLesson({ lessonId, isPerfect: false });
+  }
+
+  missQuestion(stepId = "m01-l1.question") {
+    const position = { stepIndex: 4, missedStepIds: [stepId], retryStepIds: [stepId] };
+    return this.stores.progressActions.missQuestion({ lessonId: "m01-l1", stepId, position });
+  }
+
+  async savePreset(name = "Pad", params = INIT_PATCH) {
+    const preset = await this.stores.presetActions.savePreset({ name, params });
+    if (!preset) throw new Error(`savePreset failed for name "${name}"`);
+    return preset;
+  }
+}
+
+export async function launchGuest(
+  learner: SeededLearnerName | Partial<Learner> = {},
+  options?: DeviceOptions,
+) {
+  const device = new TestDevice(options);
+  await seedLearner(device, learner);
+  return device.launch();
+}
+
+/** A fresh installation on which `EMAIL` has signed in. Pass another device's `api` to share its account. */
+export async function launchSignedIn(options?: DeviceOptions) {
+  const device = await new TestDevice(options).launch();
+  await device.signIn();
+  return device;
+}
