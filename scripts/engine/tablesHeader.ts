@@ -1,5 +1,7 @@
 import type { ControlDefinition } from "@/domain/synth/controlDefinition";
 import { CONTROL_IDS, getControlDefinition } from "@/domain/synth/controls";
+import { ENVELOPE_CURVE_FLOOR, MIN_ATTACK_SECONDS, MIN_FALL_SECONDS } from "@/domain/synth/envelopeCurve";
+import { RESONANCE_ATTENUATION, RESONANCE_OCTAVES } from "@/domain/synth/filterResponse";
 import { LFO_DIVISIONS, REFERENCE_TEMPO_BPM } from "@/domain/synth/lfoDivisions";
 import { PARAMETER_IDS } from "@/domain/synth/parameters";
 import {
@@ -86,6 +88,11 @@ ${CONTROL_IDS.map(formatRangeRow).join("\n")}
 inline constexpr float kDestinationDepths[] = {${MATRIX_DESTINATIONS.map((dest) => DESTINATIONS[dest].depth).join(", ")}};
 inline constexpr double kLfoDivisionBeats[] = {${LFO_DIVISIONS.map((division) => division.beatsPerCycle).join(", ")}};
 inline constexpr double kReferenceTempoBpm = ${REFERENCE_TEMPO_BPM};
+inline constexpr float kResonanceOctaves = ${RESONANCE_OCTAVES};
+inline constexpr float kResonanceAttenuation = ${RESONANCE_ATTENUATION};
+inline constexpr float kEnvelopeCurveFloor = ${ENVELOPE_CURVE_FLOOR};
+inline constexpr float kMinAttackSeconds = ${MIN_ATTACK_SECONDS};
+inline constexpr float kMinFallSeconds = ${MIN_FALL_SECONDS};
 inline constexpr int kMaxSequenceNotes = ${MAX_SEQUENCE_NOTES};
 inline constexpr int kScopeSampleCount = ${SCOPE_SAMPLE_COUNT};
 inline constexpr int kSpectrumBandCount = ${SPECTRUM_BAND_COUNT};
