@@ -14,6 +14,7 @@ import { APP_LINK_PREFIX, BUILD_SETTINGS } from "./src/services/config/appConfig
 import { createBugsnagReporter } from "./src/services/crash-reporting/bugsnagReporter";
 import { deviceNetwork } from "./src/services/network/deviceNetwork";
 import { localPushService } from "./src/services/push/localPushService";
+import { systemScreenReader } from "./src/services/screenReader";
 import type { Services } from "./src/services/services";
 import { sqliteDatabase } from "./src/storage/sqliteDatabase";
 
@@ -32,6 +33,7 @@ const services: Services = {
   billing: createStoreBilling(deviceNetwork, systemClock),
   push: localPushService,
   network: deviceNetwork,
+  screenReader: systemScreenReader,
   clock: systemClock,
 };
 
