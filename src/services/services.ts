@@ -11,6 +11,7 @@ import type { Clock } from "./clock";
 import type { CrashReporter } from "./crash-reporting/crashReporter";
 import type { Network } from "./network/network";
 import type { PushService } from "./push/pushService";
+import type { ScreenReader } from "./screenReader";
 
 /** Everything that the app needs from outside JavaScript. An entry point creates it and passes it to `App`. */
 export type Services = {
@@ -25,5 +26,6 @@ export type Services = {
   push: PushService;
   crashReporter: CrashReporter;
   network: Network;
+  screenReader: ScreenReader;
   clock: Clock;
 };

@@ -16,6 +16,8 @@ export type ScreenLayoutProps = {
   isFullBleed?: boolean;
   /** Stays above the content. */
   header?: ReactNode;
+  /** Fills the area behind the status bar and the header. */
+  headerColor?: string;
   /** Stays below the content and above the on-screen keyboard. */
   footer?: ReactNode;
   /**
@@ -30,6 +32,7 @@ export function ScreenLayout({
   palette = BRAND_PALETTE,
   isFullBleed = false,
   header,
+  headerColor,
   footer,
   contentMode = "scroll",
 }: ScreenLayoutProps) {
@@ -45,13 +48,14 @@ export function ScreenLayout({
         <View
           className="flex-1"
           style={{
-            paddingTop: insets.top,
             paddingBottom: isAboveTabBar ? 0 : insets.bottom,
             paddingLeft: insets.left,
             paddingRight: insets.right,
           }}
         >
-          {header ? <View className={`${CONTENT_COLUMN_CLASSES} py-2`}>{header}</View> : null}
+          <View style={{ paddingTop: insets.top, backgroundColor: headerColor }}>
+            {header ? <View className={`${CONTENT_COLUMN_CLASSES} py-2`}>{header}</View> : null}
+          </View>
           {contentMode === "scroll" && (
             <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
               <View className={`${CONTENT_COLUMN_CLASSES} grow gap-4 pb-4 ${header ? "" : "pt-4"}`}>

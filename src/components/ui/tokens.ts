@@ -30,8 +30,12 @@ export const COLORS = {
   /** For icons and outlines only. Its contrast is too low for text. */
   muted: "#8B8FA0",
   white: "#FFFFFF",
+  /** The track of a bar or a knob on a colored background. */
+  translucentWhite: "#FFFFFF40",
   /** Marks live signal: traces, knob arcs and held keys. */
   accent: "#FFD45C",
+  /** Marks the range that modulation covers on a knob or a plot. */
+  modulation: "#7DE3F4",
   success: "#13753F",
   error: "#C62839",
   heart: "#E03A4E",

@@ -1,0 +1,28 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+
+import { DailyScreen } from "@/src/components/daily/DailyScreen";
+import { FreePlayScreen } from "@/src/components/free-play/FreePlayScreen";
+import { PathScreen } from "@/src/components/path/PathScreen";
+import { PracticeScreen } from "@/src/components/practice/PracticeScreen";
+import { ProfileScreen } from "@/src/components/profile/ProfileScreen";
+
+import type { TabParamList } from "./routes";
+import { TabBar } from "./TabBar";
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+      <Tab.Screen name="Path" component={PathScreen} />
+      <Tab.Screen name="Daily" component={DailyScreen} />
+      <Tab.Screen name="FreePlay" component={FreePlayScreen} />
+      <Tab.Screen name="Practice" component={PracticeScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}
