@@ -1,6 +1,5 @@
 import { test } from "@playwright/test";
 
-import { COURSE } from "@/src/data/course/course";
 import { openApp, pressButton } from "@/test/e2e/support/app";
 
 import { captureScreen } from "./captureScreen";
@@ -39,8 +38,8 @@ test("Pro learner", async ({ page }) => {
 test("complete course", async ({ page }) => {
   await openApp(page, "courseComplete");
   await captureScreen(page, "path-course-complete");
-  for (const { id } of COURSE.acts.slice(1)) {
-    await page.getByText(`Act ${id}`, { exact: true }).evaluate((element) => element.scrollIntoView());
-    await captureScreen(page, `path-act-${id}`);
+  for (const actId of [2, 3, 4, 5, 6, 7]) {
+    await page.getByText(`Act ${actId}`, { exact: true }).evaluate((element) => element.scrollIntoView());
+    await captureScreen(page, `path-act-${actId}`);
   }
 });

@@ -6,7 +6,7 @@ import { readDevSettings } from "@/server/dev/settings";
 
 import { LAUNCH_OPTIONS } from "./chromium";
 
-export const REPOSITORY_ROOT = path.resolve(__dirname, "../../..");
+export const REPOSITORY_ROOT = path.resolve(import.meta.dirname, "../../..");
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 /** Set APP_URL to test against an `npm run dev` that already runs on its default ports. */
@@ -34,7 +34,7 @@ const DEV_COMMAND: PlaywrightTestConfig["webServer"] = {
 
 export const BASE_CONFIG: PlaywrightTestConfig = {
   webServer: runningAppUrl ? undefined : DEV_COMMAND,
-  globalSetup: path.join(__dirname, "waitForBundle.ts"),
+  globalSetup: path.join(import.meta.dirname, "waitForBundle.ts"),
   // Runs against one preview can overlap, and each clears its output directory when it starts.
   outputDir: path.join(
     REPOSITORY_ROOT,
