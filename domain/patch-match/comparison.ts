@@ -1,7 +1,7 @@
+import { gradeControl, gradePatch, type MatchGoal } from "./grading";
 import type { PatchMatchStep } from "../course/steps";
 import { getControlValue, setControlValue } from "../synth/controls";
 import type { ControlId, PatchParams } from "../synth/patchParams";
-import { gradeControl, gradePatch, type MatchGoal } from "./grading";
 
 type MatchSetup = MatchGoal & Pick<PatchMatchStep, "startPatch">;
 
@@ -24,4 +24,11 @@ export function createComparePatch(
   controlId: ControlId,
 ): PatchParams {
   return setControlValue(targetPatch, controlId, getControlValue(attemptPatch, controlId));
+}
+
+/** Returns the share of the controls in the compare order that match, in [0, 1]. */
+export function calculateMatchFraction(setup: MatchSetup, attemptPatch: PatchParams): number {
+  const controlIds = getCompareOrder(setup, attemptPatch);
+  const matchingIds = controlIds.filter((controlId) => gradeControl(setup, attemptPatch, controlId).isMatch);
+  return matchingIds.length / Math.max(controlIds.length, 1);
 }

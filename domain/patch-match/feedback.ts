@@ -1,3 +1,4 @@
+import { gradePatch, isSignInaudible, isSteppedControl, type ControlGrade, type MatchGoal } from "./grading";
 import type { NumberControl } from "../synth/controlDefinition";
 import { getControlDefinition } from "../synth/controls";
 import type {
@@ -9,7 +10,6 @@ import type {
   Wavetable,
 } from "../synth/patchParams";
 import { DESTINATIONS, isRouteId, ROUTES } from "../synth/routes";
-import { gradePatch, isSignInaudible, isSteppedControl, type ControlGrade, type MatchGoal } from "./grading";
 
 type Advice = {
   /** "Filter cutoff too high" */

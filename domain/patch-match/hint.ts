@@ -1,11 +1,11 @@
 import type { PatchMatchStep } from "../course/steps";
 import { clamp } from "../math";
+import { gradeControl, type MatchGoal } from "./grading";
 import type { ChoiceOption, NumberControl } from "../synth/controlDefinition";
 import { getControlDefinition, setControlValue } from "../synth/controls";
 import { formatControlValue } from "../synth/formatting";
 import type { ControlId, ControlValue, PatchParams } from "../synth/patchParams";
 import { denormalizeValue, normalizeValue } from "../synth/tapers";
-import { gradeControl, type MatchGoal } from "./grading";
 
 export const FAILED_TRIES_BEFORE_HINT = 3;
 

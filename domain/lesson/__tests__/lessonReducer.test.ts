@@ -1,5 +1,3 @@
-import fc from "fast-check";
-
 import {
   buildAbChoiceStep,
   buildIdentifyStep,
@@ -7,6 +5,7 @@ import {
   buildNarrationStep,
   buildTryStep,
 } from "@/test/builders/steps";
+import * as fc from "fast-check";
 
 import { calculateLessonFraction, createLessonState, reduceLesson } from "../lessonReducer";
 

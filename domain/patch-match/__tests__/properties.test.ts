@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { CONTROL_IDS, getControlDefinition, getControlValue, setControlValue } from "../../synth/controls";
 import { INIT_PATCH } from "../../synth/patch";

@@ -1,15 +1,14 @@
 import { View } from "react-native";
 
+import { Entrance } from "@/src/components/ui/Entrance";
+import type { IconName } from "@/src/components/ui/Icon";
+import { IconCircle } from "@/src/components/ui/IconCircle";
+import { usePalette } from "@/src/components/ui/palette";
+import { Text } from "@/src/components/ui/Text";
+import { COLORS } from "@/src/components/ui/tokens";
+import { Touchable } from "@/src/components/ui/Touchable";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
-
-import { Entrance } from "../ui/Entrance";
-import type { IconName } from "../ui/Icon";
-import { IconCircle } from "../ui/IconCircle";
-import { usePalette } from "../ui/palette";
-import { Text } from "../ui/Text";
-import { COLORS } from "../ui/tokens";
-import { Touchable } from "../ui/Touchable";
 
 type NoticeProps = {
   icon: IconName;

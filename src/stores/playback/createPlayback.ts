@@ -63,8 +63,7 @@ export function createPlayback(
 
   const output = createAudioOutput(services, {
     prepare() {
-      synthEngine.resetEffects();
-      synthEngine.setPatch(patch);
+      actions.switchPatch(patch);
       return Promise.all([transport.load(), narrator.load()]);
     },
     silence() {
@@ -103,13 +102,15 @@ export function createPlayback(
   }
 
   const actions: PlaybackActions = {
+    hasBacking: backingAsset !== undefined,
+    hasNarration: (stepId) => narration?.cues[stepId] !== undefined,
     setPatch(newPatch) {
       patch = newPatch;
       if (output.isOwner()) synthEngine.setPatch(patch);
     },
     switchPatch(newPatch) {
-      if (output.isOwner()) synthEngine.resetEffects();
       actions.setPatch(newPatch);
+      if (output.isOwner()) synthEngine.resetEffects();
     },
     playSequence(sequence) {
       const isNewSequence = sequence !== getState().sequence;

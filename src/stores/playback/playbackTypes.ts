@@ -16,6 +16,8 @@ export type PlaybackState = {
 
 /** `playSequence`, `startNote` and `playNarration` start the output when it is not running. */
 export type PlaybackActions = {
+  hasBacking: boolean;
+  hasNarration(stepId: string): boolean;
   /** Applies an edit to the current sound, whose effect tails ring on. */
   setPatch(patch: PatchParams): void;
   /** Changes to another sound at the same position in the sequence, and clears the effect tails. */

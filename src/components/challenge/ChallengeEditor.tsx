@@ -1,0 +1,103 @@
+import { useRef } from "react";
+import { View, type ScrollView } from "react-native";
+
+import { isPatchChallenge } from "@/domain/course/steps";
+import type { ControlId } from "@/domain/synth/patchParams";
+import { EditedPlot } from "@/src/components/player/EditedPlot";
+import { PlotSlot } from "@/src/components/player/PlotSlot";
+import { SoundSegments } from "@/src/components/player/SoundSegments";
+import { StepHeading } from "@/src/components/player/StepHeading";
+import { StepKeyboard } from "@/src/components/player/StepKeyboard";
+import { StepFooter, StepLayout } from "@/src/components/player/StepLayout";
+import { TransportChips } from "@/src/components/player/TransportChips";
+import { Button } from "@/src/components/ui/Button";
+import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
+
+import { ControlDescription } from "./ControlDescription";
+import { ControlPanel } from "./ControlPanel";
+import { FeedbackNotice, type TryResult } from "./FeedbackNotice";
+import { ListeningPanel } from "./ListeningPanel";
+import { MATCH_SOUNDS, useMatchSounds, type Challenge } from "./useMatchSounds";
+
+type ChallengeEditorProps = {
+  challenge: Challenge;
+  caption?: string;
+  hasControlDescriptions: boolean;
+  /** Set on a return from Compare, so that the target does not have to play first again. */
+  hasHeardSounds: boolean;
+  lastTry: TryResult | null;
+  onCheck: () => void;
+  onCompare: () => void;
+  onHint: (controlId: ControlId) => void;
+};
+
+export function ChallengeEditor({
+  challenge,
+  caption,
+  hasControlDescriptions,
+  hasHeardSounds,
+  lastTry,
+  onCheck,
+  onCompare,
+  onHint,
+}: ChallengeEditorProps) {
+  const { step, store, stepPlayback, overline } = challenge;
+  const scrollRef = useRef<ScrollView>(null);
+  const isCompactScreen = useIsCompactScreen();
+  const sounds = useMatchSounds(challenge, {
+    initialSound: hasHeardSounds ? "attempt" : "target",
+    unheardSounds: hasHeardSounds ? [] : ["target", "attempt"],
+  });
+
+  const isTargetUnheard = sounds.unheardSounds.includes("target");
+  const hasHeardBoth = sounds.unheardSounds.length === 0;
+
+  const footer = (
+    <StepFooter>
+      {lastTry && <FeedbackNotice {...lastTry} onHint={onHint} />}
+      <StepKeyboard stepPlayback={stepPlayback} />
+      <View className="flex-row gap-3">
+        {isPatchChallenge(step) && (
+          <Button
+            label="Compare"
+            variant="shade"
+            className="flex-1"
+            isDisabled={!hasHeardBoth}
+            onPress={onCompare}
+          />
+        )}
+        <Button
+          label="Check"
+          variant="light"
+          className="flex-1"
+          isDisabled={!hasHeardBoth}
+          onPress={onCheck}
+        />
+      </View>
+    </StepFooter>
+  );
+
+  return (
+    <StepLayout
+      heading={<StepHeading step={step} overline={overline} caption={caption} />}
+      stickyContent={
+        <SoundSegments sounds={sounds} labeledSounds={MATCH_SOUNDS} isDisabled={isTargetUnheard} />
+      }
+      footer={footer}
+      scrollRef={scrollRef}
+    >
+      {!isCompactScreen && (
+        <PlotSlot>
+          {sounds.selectedSound === "target" ? (
+            <ListeningPanel text="This is the target. No picture, only your ears." />
+          ) : (
+            <EditedPlot step={step} store={store} />
+          )}
+        </PlotSlot>
+      )}
+      <ControlPanel step={step} store={store} lastTry={lastTry} isDisabled={isTargetUnheard} />
+      {hasControlDescriptions && <ControlDescription step={step} store={store} />}
+      <TransportChips stepPlayback={stepPlayback} hasKeyboard={hasHeardBoth} />
+    </StepLayout>
+  );
+}

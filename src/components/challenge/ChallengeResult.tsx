@@ -1,0 +1,71 @@
+import { getCompareOrder } from "@/domain/patch-match/comparison";
+import { PlotSlot } from "@/src/components/player/PlotSlot";
+import { ResultPanel, type ResultNote } from "@/src/components/player/ResultPanel";
+import { SoundSegments } from "@/src/components/player/SoundSegments";
+import { StepHeading } from "@/src/components/player/StepHeading";
+import { StepKeyboard } from "@/src/components/player/StepKeyboard";
+import { StepLayout } from "@/src/components/player/StepLayout";
+import { getStepPlotKind } from "@/src/components/player/stepPlot";
+import { TransportChips } from "@/src/components/player/TransportChips";
+import { Plot } from "@/src/components/synth/plots/Plot";
+import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
+
+import type { TryResult } from "./FeedbackNotice";
+import { MATCH_SOUNDS, useMatchSounds, type Challenge } from "./useMatchSounds";
+import { ValueTable } from "./ValueTable";
+
+/** More rows than this leave no room for a plot. */
+const MAX_ROWS_BESIDE_PLOT = 3;
+
+type ChallengeResultProps = {
+  challenge: Challenge;
+  lastTry: TryResult;
+  note?: ResultNote;
+  onContinue: () => void;
+};
+
+/** Reveals the target: its values beside the learner's, and its plot. */
+export function ChallengeResult({
+  challenge,
+  lastTry: { feedback, tryNumber },
+  note,
+  onContinue,
+}: ChallengeResultProps) {
+  const { step, store, stepPlayback, overline } = challenge;
+  const isCompactScreen = useIsCompactScreen();
+  const sounds = useMatchSounds(challenge, { initialSound: "attempt", unheardSounds: [] });
+
+  const attemptPatch = store.getState().patch;
+  const changedIds = getCompareOrder(step, attemptPatch);
+  const controlIds = step.controls.filter((controlId) => changedIds.includes(controlId));
+  const passTitle = tryNumber === 1 ? "Matched on the first try" : "That's a match";
+
+  return (
+    <StepLayout
+      heading={<StepHeading step={step} overline={overline} />}
+      stickyContent={<SoundSegments sounds={sounds} labeledSounds={MATCH_SOUNDS} />}
+      footer={
+        <ResultPanel
+          isCorrect={feedback === null}
+          title={feedback ? "Not quite" : passTitle}
+          explanation={step.explanation}
+          note={note}
+          onContinue={onContinue}
+        />
+      }
+    >
+      {!isCompactScreen && controlIds.length <= MAX_ROWS_BESIDE_PLOT && (
+        <PlotSlot>
+          <Plot
+            kind={getStepPlotKind(step, controlIds[0])}
+            controlId={controlIds[0]}
+            patch={sounds.selectedSound === "target" ? step.targetPatch : attemptPatch}
+          />
+        </PlotSlot>
+      )}
+      <ValueTable controlIds={controlIds} targetPatch={step.targetPatch} attemptPatch={attemptPatch} />
+      <StepKeyboard stepPlayback={stepPlayback} />
+      <TransportChips stepPlayback={stepPlayback} hasKeyboard />
+    </StepLayout>
+  );
+}

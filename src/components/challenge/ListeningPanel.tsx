@@ -1,0 +1,26 @@
+import { View } from "react-native";
+
+import { Rings } from "@/src/components/player/Rings";
+import { IconCircle } from "@/src/components/ui/IconCircle";
+import { usePalette } from "@/src/components/ui/palette";
+import { Text } from "@/src/components/ui/Text";
+import { COLORS } from "@/src/components/ui/tokens";
+
+/** Replaces the plot while a hidden sound plays, because a live plot would show the answer. */
+export function ListeningPanel({ text }: { text: string }) {
+  const palette = usePalette();
+
+  return (
+    <View
+      className="grow flex-row items-center justify-center gap-4 rounded-card px-4 py-2"
+      style={{ backgroundColor: palette.shade }}
+    >
+      <Rings ringWidth={7}>
+        <IconCircle icon="ear-listen" size={40} backgroundColor={COLORS.white} />
+      </Rings>
+      <Text color={COLORS.white} className="max-w-56 shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { useLayoutEffect } from "react";
+import { View } from "react-native";
+
+import { applyLoudnessTrim } from "@/domain/course/loudnessTrim";
+import type { TryStep } from "@/domain/course/steps";
+import { EditedPlot } from "@/src/components/player/EditedPlot";
+import { PlotSlot } from "@/src/components/player/PlotSlot";
+import { useStepPlayback } from "@/src/components/player/useStepPlayback";
+import { ControlGrid } from "@/src/components/synth/ControlGrid";
+import { usePatchStore } from "@/src/hooks/usePatchStore";
+import { usePlayback } from "@/src/hooks/usePlayback";
+
+import { TutorialLayout, type TutorialActions } from "./TutorialLayout";
+
+export function TryStepView({ step, ...actions }: TutorialActions & { step: TryStep }) {
+  const { startPatch, trim } = step;
+  const { setPatch, switchPatch } = usePlayback();
+  const stepPlayback = useStepPlayback(step);
+  const store = usePatchStore(startPatch, (patch) => setPatch(applyLoudnessTrim(patch, trim)));
+
+  useLayoutEffect(() => switchPatch(applyLoudnessTrim(startPatch, trim)), [startPatch, trim, switchPatch]);
+
+  return (
+    <TutorialLayout step={step} overline="Try it" stepPlayback={stepPlayback} {...actions}>
+      <PlotSlot>
+        <EditedPlot step={step} store={store} />
+      </PlotSlot>
+      <View className="grow justify-center">
+        <ControlGrid store={store} controlIds={step.controls} optionValues={step.choices} />
+      </View>
+    </TutorialLayout>
+  );
+}

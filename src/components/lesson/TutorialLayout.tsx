@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+
+import type { Step } from "@/domain/course/steps";
+import { StepHeading } from "@/src/components/player/StepHeading";
+import { StepKeyboard } from "@/src/components/player/StepKeyboard";
+import { StepFooter, StepLayout } from "@/src/components/player/StepLayout";
+import { TransportChips } from "@/src/components/player/TransportChips";
+import type { StepPlayback } from "@/src/components/player/useStepPlayback";
+import { Button } from "@/src/components/ui/Button";
+
+export type TutorialActions = {
+  onContinue: () => void;
+  /** Set for a learner who may skip to the questions. */
+  onSkip?: () => void;
+};
+
+type TutorialLayoutProps = TutorialActions & {
+  step: Step;
+  overline: string;
+  stepPlayback: StepPlayback;
+  children: ReactNode;
+};
+
+/** What narration steps and try steps share. */
+export function TutorialLayout({
+  step,
+  overline,
+  stepPlayback,
+  onContinue,
+  onSkip,
+  children,
+}: TutorialLayoutProps) {
+  const footer = (
+    <StepFooter>
+      <StepKeyboard stepPlayback={stepPlayback} />
+      <Button label="Continue" variant="light" onPress={onContinue} />
+      {onSkip && (
+        <Button label="Skip to the questions" variant="lightLink" className="-my-1.5" onPress={onSkip} />
+      )}
+    </StepFooter>
+  );
+
+  return (
+    <StepLayout
+      heading={<StepHeading step={step} overline={overline} caption={step.narration} />}
+      footer={footer}
+    >
+      {children}
+      <TransportChips stepPlayback={stepPlayback} hasKeyboard />
+    </StepLayout>
+  );
+}

@@ -1,0 +1,41 @@
+import { View } from "react-native";
+
+import type { Step } from "@/domain/course/steps";
+import { Entrance } from "@/src/components/ui/Entrance";
+import { usePalette } from "@/src/components/ui/palette";
+import { Text } from "@/src/components/ui/Text";
+import { COLORS } from "@/src/components/ui/tokens";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
+
+import { Caption } from "./Caption";
+import { NarrationControls } from "./NarrationControls";
+
+type StepHeadingProps = {
+  step: Pick<Step, "id" | "title">;
+  overline: string;
+  caption?: string;
+};
+
+export function StepHeading({ step, overline, caption }: StepHeadingProps) {
+  const palette = usePalette();
+  const isCompactScreen = useIsCompactScreen();
+  useAnnouncement(step.title);
+
+  return (
+    <Entrance fromOffsetY={8}>
+      <View className="z-10 min-h-11 flex-row items-center">
+        <Text variant="overline" color={palette.tint} className="flex-1">
+          {overline}
+        </Text>
+        {caption !== undefined && <NarrationControls stepId={step.id} />}
+      </View>
+      <View className={isCompactScreen ? "-mt-2.5 gap-1 pb-1" : "-mt-2.5 gap-2 pb-2.5"}>
+        <Text variant={isCompactScreen ? "heading" : "title"} role="heading" color={COLORS.white}>
+          {step.title}
+        </Text>
+        {caption !== undefined && <Caption text={caption} />}
+      </View>
+    </Entrance>
+  );
+}

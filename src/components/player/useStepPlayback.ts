@@ -1,0 +1,36 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+
+import type { Step } from "@/domain/course/steps";
+import type { Sequence } from "@/domain/synth/sequence";
+import { usePlayback } from "@/src/hooks/usePlayback";
+
+export type StepPlayback = {
+  sequence: Sequence;
+  /** While it is set, the learner's keys replace the sequence. */
+  isKeyboardOn: boolean;
+  setKeyboardOn(isOn: boolean): void;
+  /** Makes sure that the sequence plays, unless the keyboard replaces it. */
+  playSound(): void;
+};
+
+/** Starts a step's sequence and narration. The sequence outlasts the step, so that the music has no gap. */
+export function useStepPlayback({ id, sequence }: Pick<Step, "id" | "sequence">): StepPlayback {
+  const { playSequence, stopSequence, playNarration, stopNarration } = usePlayback();
+  const [isKeyboardOn, setKeyboardOn] = useState(false);
+
+  const playSound = useCallback(() => {
+    if (isKeyboardOn) stopSequence();
+    else playSequence(sequence);
+  }, [isKeyboardOn, sequence, playSequence, stopSequence]);
+
+  useFocusEffect(playSound);
+  useFocusEffect(
+    useCallback(() => {
+      playNarration(id);
+      return stopNarration;
+    }, [id, playNarration, stopNarration]),
+  );
+
+  return { sequence, isKeyboardOn, setKeyboardOn, playSound };
+}
