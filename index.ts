@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
 import { createElement } from "react";
 
 import { App } from "./src/App";
@@ -37,4 +38,6 @@ const services: Services = {
   clock: systemClock,
 };
 
+// The app hides the splash screen once its fonts and data have loaded.
+void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services }));

@@ -7,7 +7,7 @@ const { generateSpec } = require("../modules/synth/generateSpec");
 // React Native's Gradle plugin already enables prefab and the shared C++ runtime, which Oboe needs.
 const OBOE_DEPENDENCY = `
 dependencies {
-    implementation("com.google.oboe:oboe:1.10.0")
+    implementation("com.google.oboe:oboe:1.11.2")
 }
 `;
 

@@ -7,9 +7,11 @@ import type { AudioSession } from "./audioSession";
 
 export function createNativeAudioSession(): AudioSession {
   const nativeSession = getAudioSessionModule();
+  let shouldBeActive = false;
 
   return {
     async activate() {
+      shouldBeActive = true;
       // iOS reports interruptions only to a session that does not mix. On Android, "mixWithOthers" stops
       // expo-audio from requesting audio focus, which it would take from the audio session module.
       await setAudioModeAsync({
@@ -17,9 +19,12 @@ export function createNativeAudioSession(): AudioSession {
         interruptionMode: Platform.OS === "ios" ? "doNotMix" : "mixWithOthers",
         shouldPlayInBackground: false,
       });
-      await nativeSession.activate();
+      if (shouldBeActive) await nativeSession.activate();
     },
-    deactivate: () => nativeSession.deactivate(),
+    deactivate() {
+      shouldBeActive = false;
+      return nativeSession.deactivate();
+    },
     getOutputRoute: () => nativeSession.getOutputRoute(),
     addListener(listener) {
       const subscriptions = [

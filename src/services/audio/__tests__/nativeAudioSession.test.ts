@@ -8,7 +8,7 @@ import { createNativeAudioSession } from "../nativeAudioSession";
 jest.mock("expo-audio", () => ({ setAudioModeAsync: jest.fn() }));
 
 function createSession() {
-  const nativeSession = installNativeModule("AudioSession", { activate: jest.fn() });
+  const nativeSession = installNativeModule("AudioSession", { activate: jest.fn(), deactivate: jest.fn() });
   const session = createNativeAudioSession();
   const events: unknown[] = [];
   const unsubscribe = session.addListener((event) => events.push(event));
@@ -30,6 +30,14 @@ it("rejects when the system refuses audio focus", async () => {
   nativeSession.activate.mockRejectedValue(new Error("A call is in progress"));
 
   await expect(session.activate()).rejects.toThrow("A call is in progress");
+});
+
+it("takes no audio focus when it is deactivated during activation", async () => {
+  const { session, nativeSession } = createSession();
+
+  await Promise.all([session.activate(), session.deactivate()]);
+
+  expect(nativeSession.activate).not.toHaveBeenCalled();
 });
 
 it.each([
