@@ -1,0 +1,93 @@
+import { View } from "react-native";
+
+import { CONTROL_MAX_FONT_SCALE } from "./ControlLabel";
+import { OptionButton, type OptionRole } from "./OptionButton";
+import { Icon, type IconName } from "../ui/Icon";
+import { usePalette } from "../ui/palette";
+import { Text } from "../ui/Text";
+import { COLORS } from "../ui/tokens";
+
+export type SegmentOption<Value> = {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  /** Draws attention to the option. */
+  hasDot?: boolean;
+};
+
+type SegmentsProps<Value> = {
+  /** The name of the whole group, for screen readers. */
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value | null;
+  /** Also runs for the option that is already selected. */
+  onChange: (value: Value) => void;
+  role?: OptionRole;
+  accessibilityHint?: string;
+  isDisabled?: boolean;
+  /** For a light background. The default suits an act's color and the dark background. */
+  isLight?: boolean;
+};
+
+/** The white background of the selected option. */
+export function SelectionPill() {
+  return <View className="absolute inset-1 rounded-xl bg-white" />;
+}
+
+export function Segments<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  role = "radio",
+  isLight = false,
+  ...optionProps
+}: SegmentsProps<Value>) {
+  const palette = usePalette();
+
+  return (
+    <View
+      role={role === "tab" ? "tablist" : "radiogroup"}
+      aria-label={label}
+      className="flex-row rounded-2xl"
+      style={{ backgroundColor: isLight ? COLORS.divider : palette.shade }}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const contentColor = isSelected || isLight ? COLORS.text : COLORS.white;
+        return (
+          <OptionButton
+            key={option.value}
+            label={option.label}
+            role={role}
+            isSelected={isSelected}
+            onSelect={() => onChange(option.value)}
+            className={options.length > 3 ? "min-w-11 shrink grow" : "flex-1"}
+            {...optionProps}
+          >
+            {isSelected && <SelectionPill />}
+            <View className="flex-row items-center gap-1.5 px-2">
+              {option.icon && <Icon name={option.icon} size={14} color={contentColor} />}
+              <Text
+                variant="bodyBold"
+                color={contentColor}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+                className="shrink"
+              >
+                {option.label}
+              </Text>
+            </View>
+            {option.hasDot && (
+              <View
+                className="absolute right-2 top-2 h-1.5 w-1.5 rounded-full"
+                style={{ backgroundColor: isSelected ? palette.base : COLORS.accent }}
+              />
+            )}
+          </OptionButton>
+        );
+      })}
+    </View>
+  );
+}

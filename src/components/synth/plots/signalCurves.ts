@@ -1,0 +1,80 @@
+import { clamp } from "@/domain/math";
+import { createSeededRandom } from "@/domain/random";
+import { calculateFilterGainDb } from "@/domain/synth/filterResponse";
+import { calculateLfoValue } from "@/domain/synth/lfoCurve";
+import type { LfoShape, PatchParams, Wavetable } from "@/domain/synth/patchParams";
+import { getWavetableCycle } from "@/src/data/wavetableCycles";
+import { SPECTRUM_MAX_HZ, SPECTRUM_MIN_HZ } from "@/src/services/audio/synthEngine";
+
+import { mixValues, sampleSine } from "../../ui/line-art/curves";
+import type { Curve } from "../../ui/line-art/drawing";
+
+const FILTER_AXIS_DB = { min: -42, max: 28 };
+/** The engine's full FM has a modulation index of 8 radians. */
+const FM_DEPTH_CYCLES = 8 / (2 * Math.PI);
+const PEAK_SEARCH_POINT_COUNT = 96;
+
+const NOISE_SAMPLES = Array.from({ length: 160 }, createSeededRandom("noise")).map((value) => 2 * value - 1);
+
+/** Reads one cycle of `samples` at `phaseCycles`, with linear interpolation. */
+function sampleCycle(samples: readonly number[], phaseCycles: number): number {
+  const exactIndex = (phaseCycles - Math.floor(phaseCycles)) * samples.length;
+  const index = Math.floor(exactIndex);
+  return mixValues(samples[index] ?? 0, samples[(index + 1) % samples.length] ?? 0, exactIndex - index);
+}
+
+export const sampleNoise: Curve = (x) => sampleCycle(NOISE_SAMPLES, x);
+
+export function createWavetableCurve(
+  { wavetable, position }: { wavetable: Wavetable; position: number },
+  cycleCount: number,
+): Curve {
+  const samples = getWavetableCycle(wavetable, position);
+  const peak = Math.max(...samples.map(Math.abs));
+  return (x) => sampleCycle(samples, x * cycleCount) / peak;
+}
+
+/** Approximates the sum of the oscillators before the filter, scaled to fill the plot. Levels follow a square law. */
+export function createMixedWaveCurve(patch: PatchParams, cycleCount: number): Curve {
+  const { osc1, osc2, sub, noise, fm, ring, hardSync } = patch;
+  const sampleOsc1 = createWavetableCurve(osc1, 1);
+  const sampleOsc2 = createWavetableCurve(osc2, 1);
+  const pitchRatio = 2 ** ((osc2.semitone + osc2.detuneCents / 100) / 12);
+
+  function sampleMix(x: number): number {
+    const phase = x * cycleCount;
+    const second = sampleOsc2(pitchRatio * (hardSync ? phase % 1 : phase));
+    const first = sampleOsc1(phase + fm ** 2 * FM_DEPTH_CYCLES * second);
+    return (
+      osc1.level ** 2 * mixValues(first, first * second, ring) +
+      osc2.level ** 2 * second +
+      sub.level ** 2 * Math.tanh(2.5 * sampleSine(phase / 2)) +
+      noise.level ** 2 * sampleNoise(x)
+    );
+  }
+
+  let peak = Number.EPSILON;
+  for (let index = 0; index < PEAK_SEARCH_POINT_COUNT; index++) {
+    peak = Math.max(peak, Math.abs(sampleMix(index / PEAK_SEARCH_POINT_COUNT)));
+  }
+  return (x) => clamp((0.9 * sampleMix(x)) / peak, -1, 1);
+}
+
+export function createLfoCurve(shape: LfoShape, cycleCount: number): Curve {
+  // The last point stays inside the last cycle, so that a saw or a square does not end on a jump.
+  return (x) => calculateLfoValue(shape, Math.min(x, 0.999) * cycleCount);
+}
+
+/** Returns the number of cycles to draw for a rate. It grows with the rate, and stays readable from 0.05 to 20 Hz. */
+export function getCycleCount(rateHz: number): number {
+  return 1 + 1.5 * rateHz ** 0.7;
+}
+
+/** Uses the frequency axis of the engine's spectrum. */
+export function createFilterCurve(filter: PatchParams["filter"]): Curve {
+  const { min, max } = FILTER_AXIS_DB;
+  return (x) => {
+    const gainDb = calculateFilterGainDb(filter, SPECTRUM_MIN_HZ * (SPECTRUM_MAX_HZ / SPECTRUM_MIN_HZ) ** x);
+    return mixValues(-1, 1, (gainDb - min) / (max - min));
+  };
+}
