@@ -1,0 +1,42 @@
+import { useEffect } from "react";
+import { View } from "react-native";
+
+import { useFreePlayEditor } from "@/src/hooks/useFreePlayEditor";
+import { usePlayback } from "@/src/hooks/usePlayback";
+
+import { KeyboardDeck } from "./KeyboardDeck";
+import { PatchBar } from "./PatchBar";
+import { PlaybackProvider } from "../playback/PlaybackProvider";
+import { Screen } from "../ui/Screen";
+import { DARK_PALETTE } from "../ui/tokens";
+import { SectionNavigator } from "./sections/SectionNavigator";
+import { useFreePlayLayout } from "./useFreePlayLayout";
+
+function Instrument() {
+  const { gap, contentWidth } = useFreePlayLayout();
+  const editor = useFreePlayEditor();
+  const playback = usePlayback();
+
+  useEffect(() => editor.connectOutput(playback), [editor, playback]);
+
+  return (
+    <View
+      className="max-w-full flex-1 self-center"
+      style={{ width: contentWidth, gap, paddingVertical: gap }}
+    >
+      <PatchBar />
+      <SectionNavigator />
+      <KeyboardDeck />
+    </View>
+  );
+}
+
+export function FreePlayScreen() {
+  return (
+    <PlaybackProvider>
+      <Screen palette={DARK_PALETTE} isFullBleed contentMode="bare">
+        <Instrument />
+      </Screen>
+    </PlaybackProvider>
+  );
+}

@@ -1,0 +1,82 @@
+import { StyleSheet, View } from "react-native";
+
+import { useFreePlayEditor, useOpenPreset } from "@/src/hooks/useFreePlayEditor";
+import { INIT_SOUND, selectIsEdited } from "@/src/stores/free-play/freePlayEditor";
+
+import { FreePlayHeader } from "./FreePlayHeader";
+import { PlayingTips } from "./PlayingTips";
+import { PlaybackNotice } from "../playback/PlaybackNotice";
+import { Button } from "../ui/Button";
+import { MenuList, type MenuItem } from "./presets/MenuList";
+import { useOpenFlow } from "./presets/useOpenFlow";
+import { usePresetMenu } from "./presets/usePresetMenu";
+import { useSaveFlow } from "./presets/useSaveFlow";
+import { useSheetFlow } from "./presets/useSheetFlow";
+
+/** The header with its sheets. Messages float below it, so that they never move a key under a finger. */
+export function PatchBar() {
+  const editor = useFreePlayEditor();
+  const openPreset = useOpenPreset();
+  const sheetFlow = useSheetFlow();
+  const openSound = useOpenFlow(sheetFlow);
+  const { saveSound, saveAsNewPreset } = useSaveFlow(sheetFlow);
+  const { getMenuItems, snackbar } = usePresetMenu(sheetFlow);
+
+  /** With no edit to write, Save offers to store the sound under another name. */
+  function handleSave() {
+    if (selectIsEdited(editor.store.getState())) saveSound();
+    else saveAsNewPreset();
+  }
+
+  function openTips() {
+    sheetFlow.showSheet({
+      title: "How to play",
+      children: (
+        <>
+          <PlayingTips />
+          <Button label="Got it" onPress={sheetFlow.closeSheet} />
+        </>
+      ),
+    });
+  }
+
+  function openMenu() {
+    const generalItems: MenuItem[] = [
+      { label: "Save as", icon: "floppy-disk", onPress: saveAsNewPreset },
+      { label: "New patch", icon: "plus", onPress: () => openSound(INIT_SOUND) },
+      { label: "How to play", icon: "circle-question", onPress: openTips },
+    ];
+    sheetFlow.showSheet({
+      title: openPreset?.name ?? editor.store.getState().draft.name,
+      children: (
+        <>
+          <MenuList items={generalItems} />
+          {openPreset && <MenuList items={getMenuItems(openPreset)} />}
+        </>
+      ),
+    });
+  }
+
+  return (
+    <View className="z-10">
+      <FreePlayHeader onSave={handleSave} onOpenMenu={openMenu} />
+      <View style={styles.messages}>
+        <PlaybackNotice />
+        {snackbar}
+      </View>
+      {sheetFlow.sheet}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  messages: {
+    position: "absolute",
+    top: "100%",
+    left: 0,
+    right: 0,
+    gap: 8,
+    paddingTop: 6,
+    pointerEvents: "box-none",
+  },
+});

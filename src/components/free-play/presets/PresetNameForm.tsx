@@ -1,0 +1,62 @@
+import { useState } from "react";
+
+import {
+  countPresetNameCharacters,
+  findPresetNameError,
+  MAX_PRESET_NAME_LENGTH,
+} from "@/domain/presets/presetNames";
+
+import { Button } from "../../ui/Button";
+import { formatCount } from "../../ui/formatting";
+import { TextField } from "../../ui/TextField";
+
+/** A name that is too long is reported while it is typed. An empty one is reported only after a submit. */
+function getErrorMessage(name: string, wasSubmitted: boolean): string | undefined {
+  const error = findPresetNameError(name);
+  if (error === "tooLong") {
+    const excess = formatCount(countPresetNameCharacters(name) - MAX_PRESET_NAME_LENGTH, "character");
+    return `That's ${excess} too long. A name can have up to ${MAX_PRESET_NAME_LENGTH}.`;
+  }
+  return error === "empty" && wasSubmitted ? "Give your patch a name." : undefined;
+}
+
+type PresetNameFormProps = {
+  initialName: string;
+  submitLabel: string;
+  /** Resolves to false when the write fails. The form then stays open with its text. */
+  onSubmit: (name: string) => Promise<boolean>;
+  onCancel: () => void;
+};
+
+export function PresetNameForm({ initialName, submitLabel, onSubmit, onCancel }: PresetNameFormProps) {
+  const [name, setName] = useState(initialName);
+  const [status, setStatus] = useState<"editing" | "invalid" | "saving" | "failed">("editing");
+  const writeErrorMessage = status === "failed" ? "That didn't save. Try again." : undefined;
+
+  async function submitName() {
+    if (status === "saving") return;
+    if (findPresetNameError(name)) return setStatus("invalid");
+    setStatus("saving");
+    if (!(await onSubmit(name))) setStatus("failed");
+  }
+
+  return (
+    <>
+      <TextField
+        label="Patch name"
+        value={name}
+        onChangeText={setName}
+        onSubmitEditing={submitName}
+        errorMessage={getErrorMessage(name, status !== "editing") ?? writeErrorMessage}
+        autoFocus
+        selectTextOnFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        submitBehavior="submit"
+      />
+      <Button label={submitLabel} isBusy={status === "saving"} onPress={submitName} />
+      <Button label="Cancel" variant="link" onPress={onCancel} />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { memo } from "react";
+import { View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { useStore } from "zustand";
+
+import type { Wavetable } from "@/domain/synth/patchParams";
+import type { Size } from "@/src/hooks/useLayoutSize";
+import type { PatchStore } from "@/src/stores/patchStore";
+
+import { ValueText } from "../../synth/ControlLabel";
+import { createWavetableCurve } from "../../synth/plots/signalCurves";
+import { buildCurvePath } from "../../ui/line-art/drawing";
+import { COLORS } from "../../ui/tokens";
+
+const FAINT_FRAME_POSITIONS = [0, 0.2, 0.4, 0.6, 0.8, 1];
+/** The offset from the first frame to the last, as fractions of the plot's size. */
+const DEPTH = { x: 0.34, y: 0.5 };
+const STROKE_WIDTH = 2.5;
+
+type FrameProps = { wavetable: Wavetable; position: number; size: Size; isFaint?: boolean };
+
+const Frame = memo(function Frame({ wavetable, position, size, isFaint = false }: FrameProps) {
+  const frame = {
+    width: (1 - DEPTH.x) * size.width,
+    height: (1 - DEPTH.y) * size.height,
+    inset: STROKE_WIDTH,
+  };
+
+  return (
+    <Path
+      d={buildCurvePath(createWavetableCurve({ wavetable, position }, 1), frame)}
+      transform={`translate(${position * DEPTH.x * size.width} ${(1 - position) * DEPTH.y * size.height})`}
+      stroke={isFaint ? COLORS.white : COLORS.accent}
+      strokeOpacity={isFaint ? 0.2 : 1}
+      strokeWidth={isFaint ? 1.25 : STROKE_WIDTH}
+    />
+  );
+});
+
+type WavetableStackProps = { store: PatchStore; oscillator: "osc1" | "osc2"; size: Size };
+
+/** Draws the wavetable's frames one behind another, with the frame at the oscillator's position in front. */
+export function WavetableStack({ store, oscillator, size }: WavetableStackProps) {
+  const wavetable = useStore(store, ({ patch }) => patch[oscillator].wavetable);
+  const position = useStore(store, ({ patch }) => patch[oscillator].position);
+
+  return (
+    <View>
+      <Svg width={size.width} height={size.height} fill="none" strokeLinecap="round" strokeLinejoin="round">
+        {FAINT_FRAME_POSITIONS.map((framePosition) => (
+          <Frame key={framePosition} wavetable={wavetable} position={framePosition} size={size} isFaint />
+        ))}
+        <Frame wavetable={wavetable} position={position} size={size} />
+      </Svg>
+      <View className="absolute -bottom-1 right-0">
+        <ValueText
+          store={store}
+          controlId={`${oscillator}.wavetable`}
+          variant="smallBold"
+          color={COLORS.white}
+        />
+      </View>
+    </View>
+  );
+}

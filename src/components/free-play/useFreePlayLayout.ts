@@ -1,0 +1,26 @@
+import { useWindowDimensions } from "react-native";
+
+import type { ControlSize } from "../synth/controlProps";
+import { SCREEN_PADDING } from "../ui/tokens";
+
+/** An instrument is wider than a column of text: this fits two octaves of full-size keys. */
+const MAX_CONTENT_WIDTH = 860;
+
+type Layout = {
+  gap: number;
+  keyboardHeight: number;
+  /** From the largest to the smallest that the screen's height allows. */
+  knobSizes: readonly ControlSize[];
+};
+
+function getLayout(windowHeight: number): Layout {
+  if (windowHeight >= 1000) return { gap: 16, keyboardHeight: 240, knobSizes: ["large", "medium"] };
+  if (windowHeight >= 780) return { gap: 10, keyboardHeight: 136, knobSizes: ["medium", "small"] };
+  if (windowHeight >= 660) return { gap: 8, keyboardHeight: 108, knobSizes: ["small"] };
+  return { gap: 6, keyboardHeight: 84, knobSizes: ["tiny"] };
+}
+
+export function useFreePlayLayout(): Layout & { contentWidth: number } {
+  const { width, height } = useWindowDimensions();
+  return { ...getLayout(height), contentWidth: Math.min(MAX_CONTENT_WIDTH, width - 2 * SCREEN_PADDING) };
+}

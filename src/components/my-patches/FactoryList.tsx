@@ -1,0 +1,63 @@
+import { getFactoryPresets, type FactoryCategory, type FactoryPreset } from "@/src/data/factoryPresets";
+import type { Sound } from "@/src/stores/free-play/freePlayEditor";
+
+import { searchItems } from "./searchItems";
+import { SoundList } from "./SoundList";
+import { SoundRow } from "./SoundRow";
+import type { Preview } from "./usePreview";
+import { IconButton } from "../ui/IconButton";
+import { Text } from "../ui/Text";
+import { COLORS, getActPalette, type Palette } from "../ui/tokens";
+
+const CATEGORIES: Record<FactoryCategory, { title: string; palette: Palette }> = {
+  bass: { title: "Basses", palette: getActPalette(3) },
+  lead: { title: "Leads", palette: getActPalette(5) },
+  pluck: { title: "Plucks", palette: getActPalette(2) },
+  keys: { title: "Keys", palette: getActPalette(1) },
+  pad: { title: "Pads", palette: getActPalette(6) },
+  effects: { title: "Effects", palette: getActPalette(4) },
+};
+
+function getSearchText({ name, category, description }: FactoryPreset): string {
+  return `${name} ${CATEGORIES[category].title} ${description}`;
+}
+
+type FactoryListProps = { query: string; preview: Preview; onOpen: (sound: Sound) => void };
+
+export function FactoryList({ query, preview, onOpen }: FactoryListProps) {
+  const matches = searchItems(getFactoryPresets(), query, getSearchText);
+
+  function renderRow(preset: FactoryPreset, index: number) {
+    const { title, palette } = CATEGORIES[preset.category];
+    const isFirst = matches[index - 1]?.category !== preset.category;
+    return (
+      <>
+        {isFirst && (
+          <Text variant="subheading" role="heading" className={index === 0 ? "py-2" : "pb-2 pt-5"}>
+            {title}
+          </Text>
+        )}
+        <SoundRow
+          sound={preset}
+          subtitle={preset.description}
+          palette={palette}
+          previewStatus={preview.getStatus(preset.id)}
+          isFirst={isFirst}
+          isLast={matches[index + 1]?.category !== preset.category}
+          onTogglePreview={() => preview.togglePreview(preset.id, preset)}
+          trailing={
+            <IconButton
+              icon="arrow-right"
+              iconSize={15}
+              color={COLORS.secondaryText}
+              label={`Open ${preset.name} in Free Play`}
+              onPress={() => onOpen(preset)}
+            />
+          }
+        />
+      </>
+    );
+  }
+
+  return <SoundList items={matches} renderRow={renderRow} />;
+}
