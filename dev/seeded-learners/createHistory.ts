@@ -7,7 +7,7 @@ import { createMissedReviewItem } from "@/domain/progress/review";
 import { applyEvents, EMPTY_TOTALS } from "@/domain/progress/totals";
 import { createSeededRandom, pickItem } from "@/domain/random";
 import type { SyncBatch } from "@/domain/sync/protocol";
-import { PROFILE_KEY, type Preset, type RecordContent } from "@/domain/sync/records";
+import { PROFILE_KEY, type DrillRound, type Preset, type RecordContent } from "@/domain/sync/records";
 import { createUuid } from "@/domain/sync/uuid";
 import { createPatch } from "@/domain/synth/patch";
 import { WAVETABLES, type PatchParams } from "@/domain/synth/patchParams";
@@ -83,6 +83,14 @@ function listDailyEntries({ streakDays, daysSinceLastDaily }: Learner, nowMs: nu
   });
 }
 
+function createDrillEntry(round: DrillRound): HistoryEntry {
+  const { skillId, correctCount, questionCount, completedAt } = round;
+  return {
+    event: { type: "drillCompleted", skillId, correctCount, questionCount },
+    record: { type: "drillRound", key: createUuid(Date.parse(completedAt)), value: round },
+  };
+}
+
 function listPresetNames({ presets }: Learner): string[] {
   if (typeof presets !== "number") return presets;
   return Array.from({ length: presets }, (_, index) => {
@@ -114,6 +122,7 @@ function listEntries(learner: Learner, nowMs: number): HistoryEntry[] {
     },
     ...listCourseEntries(learner, nowMs),
     ...listDailyEntries(learner, nowMs),
+    ...learner.drillRounds.map(createDrillEntry),
     ...Array<HistoryEntry>(MAX_HEARTS - heartCount).fill({ event: { type: "heartLost" } }),
     ...listReviewStepIds(learner).map((key): HistoryEntry => ({
       record: { type: "reviewItem", key, value: createMissedReviewItem(nowMs) },

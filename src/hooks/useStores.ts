@@ -18,13 +18,15 @@ export function useStores(): Stores {
 export function useRunningStores(services: StoreServices): Stores {
   const stores = useMemo(() => createStores(services), [services]);
 
-  useEffect(() => stores.start(), [stores]);
-
   useEffect(() => {
+    void stores.start();
     const subscription = AppState.addEventListener("change", (appState) => {
       if (appState === "active") void stores.handleForeground();
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      stores.stop();
+    };
   }, [stores]);
 
   return stores;

@@ -22,18 +22,31 @@ import { refreshAccount } from "./sync/refreshAccount";
 
 const TICK_INTERVAL_MS = SECOND_MS;
 
-function startStores(context: ActionContext): Unsubscribe {
-  context.isRunning = true;
-  const tickTimer = setInterval(() => refreshTime(context), TICK_INTERVAL_MS);
-  // Offline, the attempt sends nothing and only updates the sync status.
-  const removeNetworkListener = context.services.network.addListener(() => void refreshAccount(context));
-  void loadSession(context);
+function createLifecycleActions(context: ActionContext) {
+  let tickTimer: ReturnType<typeof setInterval> | undefined;
+  let removeNetworkListener: Unsubscribe | undefined;
 
-  return () => {
-    context.isRunning = false;
-    clearInterval(tickTimer);
-    removeNetworkListener();
-    context.syncScheduler.cancelScheduledSync();
+  return {
+    /** Starts the clock, loads the session and syncs. It never rejects: the session store holds the outcome. */
+    start(): Promise<void> {
+      context.isRunning = true;
+      tickTimer = setInterval(() => refreshTime(context), TICK_INTERVAL_MS);
+      // Offline, the attempt sends nothing and only updates the sync status.
+      removeNetworkListener = context.services.network.addListener(() => void refreshAccount(context));
+      return loadSession(context);
+    },
+
+    stop(): void {
+      context.isRunning = false;
+      clearInterval(tickTimer);
+      removeNetworkListener?.();
+      context.syncScheduler.cancelScheduledSync();
+    },
+
+    handleForeground(): Promise<void> {
+      refreshTime(context);
+      return refreshAccount(context);
+    },
   };
 }
 
@@ -53,21 +66,14 @@ export function createStores(services: StoreServices) {
 
   return {
     ...stores,
+    ...createLifecycleActions(context),
     sessionActions: createSessionActions(context),
     progressActions: createProgressActions(context),
     presetActions: createPresetActions(context),
     entitlementActions: createEntitlementActions(context),
 
-    /** Loads the session and starts the clock and sync. Returns the function that stops them. */
-    start: () => startStores(context),
-
     /** Never rejects: the sync store holds the outcome. */
     syncNow: () => refreshAccount(context),
-
-    handleForeground(): Promise<void> {
-      refreshTime(context);
-      return refreshAccount(context);
-    },
 
     /** Takes effect at once, so that a slider follows the finger, and is then saved. */
     async updateSettings(changes: Partial<Settings>): Promise<void> {

@@ -24,9 +24,14 @@ type DeviceOptions = {
   adapter?: AxiosAdapter;
 };
 
-const runningDevices = new Set<TestDevice>();
+const createdDevices: TestDevice[] = [];
 
-afterEach(() => runningDevices.forEach((device) => device.stop()));
+afterEach(async () => {
+  for (const device of createdDevices.splice(0)) {
+    device.stores.stop();
+    for (const fileName of device.database.fileNames) await device.database.deleteFile(fileName);
+  }
+});
 
 /** The app without its screens: the real stores, storage and sync, on fake services. */
 export class TestDevice {
@@ -40,8 +45,6 @@ export class TestDevice {
   readonly clock: FakeClock;
   stores: Stores;
 
-  private stopStores?: () => void;
-
   constructor({
     clock = new FakeClock(),
     api = new FakeApi(clock),
@@ -51,6 +54,7 @@ export class TestDevice {
     this.api = api;
     this.apiClient = createApiClient({ baseUrl: "", tokenStore: this.tokenStore, adapter });
     this.stores = createStores(this);
+    createdDevices.push(this);
   }
 
   get session() {
@@ -81,19 +85,18 @@ export class TestDevice {
     return this.stores.sync.getState();
   }
 
-  /** Kills the app if it is running, starts it on the same storage, and waits for the launch and its sync. */
-  async launch(): Promise<this> {
-    this.stop();
-    this.stores = createStores(this);
-    this.stopStores = this.stores.start();
-    runningDevices.add(this);
-    await this.stores.syncNow();
-    return this;
+  get serverAccount() {
+    const account = this.api.findAccount(EMAIL);
+    if (!account) throw new Error(`The fake server has no account for ${EMAIL}`);
+    return account;
   }
 
-  stop(): void {
-    this.stopStores?.();
-    runningDevices.delete(this);
+  /** Kills the app if it is running, starts it on the same storage, and waits for the launch and its sync. */
+  async launch(): Promise<this> {
+    this.stores.stop();
+    this.stores = createStores(this);
+    await this.stores.start();
+    return this;
   }
 
   /** Lets `durationMs` pass while the app is in the background. */
@@ -138,4 +141,15 @@ export async function launchSignedIn(options?: DeviceOptions) {
   const device = await new TestDevice(options).launch();
   await device.signIn();
   return device;
+}
+
+/** Two devices that are signed in to one account. The phone shares the server's clock. */
+export async function launchTwoDevices() {
+  const phone = await launchSignedIn();
+  const tablet = await launchSignedIn({ api: phone.api });
+  return { phone, tablet };
+}
+
+export async function syncInOrder(...devices: TestDevice[]): Promise<void> {
+  for (const device of devices) await device.stores.syncNow();
 }

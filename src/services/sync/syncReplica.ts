@@ -70,9 +70,18 @@ async function pullPages(apiClient: ApiClient, replica: Replica): Promise<void> 
   } while (page.hasMore);
 }
 
-/** Pushes before it pulls: after a lost response, pulled totals would include events that are still queued. */
+async function hasPendingEntries(replica: Replica): Promise<boolean> {
+  return listEntryIds(await replica.readPendingEntries(1)).length > 0;
+}
+
+/**
+ * Pushes before it pulls: after a lost response, pulled totals would include events that are still queued.
+ * It repeats when the pull itself queued something, such as an achievement.
+ */
 export async function syncReplica(apiClient: ApiClient, replica: Replica): Promise<void> {
   await linkGuest(apiClient, replica);
-  await pushPendingEntries(apiClient, replica);
-  await pullPages(apiClient, replica);
+  do {
+    await pushPendingEntries(apiClient, replica);
+    await pullPages(apiClient, replica);
+  } while (await hasPendingEntries(replica));
 }

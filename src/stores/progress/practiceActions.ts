@@ -40,11 +40,13 @@ export function createPracticeActions(context: ActionContext) {
         return { isHeartRestored: events.length > 0 };
       }),
 
-    /** The round sorts after every earlier one whatever the clock says, because the last sets the difficulty. */
+    /** The round sorts after the skill's others whatever the clock says, because the last sets the difficulty. */
     completeDrillRound: (result: DrillResult) =>
       runWrite(context, "progress", async (nowMs): Promise<DrillRound> => {
         const { skillId, correctCount, questionCount } = result;
-        const lastRound = sortDrillRounds(stores.progress.getState().drillRounds).at(-1);
+        const lastRound = sortDrillRounds(stores.progress.getState().drillRounds).findLast(
+          (candidate) => candidate.skillId === skillId,
+        );
         const round = {
           ...result,
           completedAt: formatTimestamp(getTimeAfter(lastRound?.completedAt, nowMs)),

@@ -20,13 +20,13 @@ async function restoreStoredSession(context: ActionContext): Promise<void> {
   await loadPresets(context);
 }
 
-/** Loads the stores from the device, then syncs in the background. */
+/** Loads the stores from the device, then syncs. The screens appear before the sync starts. */
 export async function loadSession(context: ActionContext): Promise<void> {
   const { services, stores } = context;
   stores.session.setState({ status: "loading" });
   try {
     await context.enqueueTask(() => restoreStoredSession(context));
-    void refreshAccount(context);
+    await refreshAccount(context);
   } catch (error) {
     services.crashReporter.reportError(error, "storage");
     stores.session.setState({ status: "storageFailed" });
