@@ -45,9 +45,14 @@ export function createWorkletBinding(context: AudioContext): SynthBinding {
   let plots = SILENT_PLOTS;
   const pendingCalls: CoreCall[] = [];
 
+  function sendPendingCalls(): void {
+    node?.port.postMessage(pendingCalls.splice(0));
+  }
+
+  /** Calls made together travel in one message, so no audio is rendered between them. */
   function callCore(method: CoreCall["method"], ...args: CoreCall["args"]): void {
-    if (node) node.port.postMessage({ method, args });
-    else pendingCalls.push({ method, args });
+    if (pendingCalls.length === 0) queueMicrotask(sendPendingCalls);
+    pendingCalls.push({ method, args });
   }
 
   function getPlot(method: keyof Plots): readonly number[] {
@@ -67,7 +72,7 @@ export function createWorkletBinding(context: AudioContext): SynthBinding {
     node.port.onmessage = ({ data }: MessageEvent<{ method: keyof Plots; values: number[] }>) => {
       plots = { ...plots, [data.method]: data.values };
     };
-    for (const { method, args } of pendingCalls.splice(0)) callCore(method, ...args);
+    sendPendingCalls();
     return node;
   }
 

@@ -9,7 +9,7 @@ class SynthProcessor extends AudioWorkletProcessor {
     this.core = new WebAssembly.Instance(processorOptions.wasmModule).exports;
     this.core._initialize();
     this.engine = this.core.createEngine(sampleRate, 0);
-    this.port.onmessage = ({ data }) => this.callCore(data);
+    this.port.onmessage = ({ data: calls }) => calls.forEach((call) => this.callCore(call));
     this.port.postMessage({ method: "createEngine", values: [] });
   }
 

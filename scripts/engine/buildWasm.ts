@@ -7,7 +7,7 @@ import type { Tree } from "@yowasp/clang";
 import { devDependencies } from "@/package.json";
 
 import { CORE_COMPILER_FLAGS } from "./compilerFlags";
-import { SYNTH_MODULE_DIRECTORY, WASM_PATH } from "./paths";
+import { CORE_DIRECTORY, SYNTH_MODULE_DIRECTORY, WASM_PATH } from "./paths";
 
 const HASH_PATH = `${WASM_PATH}.sha256`;
 const COMPILER_ARGUMENTS = [
@@ -50,7 +50,7 @@ function isBuildFresh(sourceHash: string): boolean {
 
 async function buildWasm(): Promise<void> {
   const sources = {
-    core: readSourceTree(path.join(SYNTH_MODULE_DIRECTORY, "core")),
+    core: readSourceTree(CORE_DIRECTORY),
     wasm: readSourceTree(path.join(SYNTH_MODULE_DIRECTORY, "wasm")),
   };
   const buildInputs = [devDependencies["@yowasp/clang"], COMPILER_ARGUMENTS, sources];

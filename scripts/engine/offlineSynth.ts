@@ -20,6 +20,8 @@ export type OfflineSynthOptions = {
 /** An engine whose clock is the duration that it has rendered. */
 export type OfflineSynth = SynthEngine & {
   render(seconds: number): StereoAudio;
+  /** Renders one callback and discards its audio. */
+  skipFrames(frameCount: number): void;
   setSampleRate(sampleRateHz: number): void;
   getIdleSeconds(): number;
   /** Frees the engine's memory, about 1 MB. */
@@ -41,15 +43,21 @@ export function createOfflineSynth(options: OfflineSynthOptions = {}): OfflineSy
   const engine = core.createEngine(sampleRateHz, seed);
   let clockSeconds = 0;
 
+  /** Returns the address of the samples. */
+  function renderCallback(frameCount: number): number {
+    const address = core.render(engine, frameCount, clockSeconds, outputLatencySeconds);
+    clockSeconds += frameCount / sampleRateHz;
+    return address;
+  }
+
   function render(seconds: number): StereoAudio {
     const audio = createSilence(seconds, sampleRateHz);
     for (let offset = 0; offset < audio.left.length; offset += callbackFrameCount) {
       const frameCount = Math.min(callbackFrameCount, audio.left.length - offset);
-      const address = core.render(engine, frameCount, clockSeconds, outputLatencySeconds);
+      const address = renderCallback(frameCount);
       const samples = new Float32Array(core.memory.buffer, address, 2 * frameCount);
       audio.left.set(samples.subarray(0, frameCount), offset);
       audio.right.set(samples.subarray(frameCount), offset);
-      clockSeconds += frameCount / sampleRateHz;
     }
     return audio;
   }
@@ -81,6 +89,7 @@ export function createOfflineSynth(options: OfflineSynthOptions = {}): OfflineSy
   return {
     ...synthEngine,
     render,
+    skipFrames: renderCallback,
     setSampleRate,
     getIdleSeconds: () => core.getIdleSeconds(engine),
     dispose: () => core.destroyEngine(engine),

@@ -3,6 +3,7 @@ import path from "node:path";
 const REPOSITORY_ROOT = path.resolve(__dirname, "../..");
 
 export const SYNTH_MODULE_DIRECTORY = path.join(REPOSITORY_ROOT, "modules/synth");
-export const TABLES_HEADER_PATH = path.join(SYNTH_MODULE_DIRECTORY, "core/generated/Tables.h");
+export const CORE_DIRECTORY = path.join(SYNTH_MODULE_DIRECTORY, "core");
+export const TABLES_HEADER_PATH = path.join(CORE_DIRECTORY, "generated/Tables.h");
 export const WASM_PATH = path.join(SYNTH_MODULE_DIRECTORY, "wasm/build/synth.wasm");
 export const DISPLAY_CYCLES_PATH = path.join(REPOSITORY_ROOT, "src/data/generated/wavetableCycles.json");
