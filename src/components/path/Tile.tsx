@@ -57,10 +57,10 @@ export function Tile({
     <Touchable
       label={`${overline}, ${title}, ${ACCESS_STATE_LABELS[state]}`}
       onPress={onPress}
-      className="grow basis-2/5 rounded-card px-3.5 pb-2.5 pt-6"
+      className="grow basis-2/5 rounded-card px-3 pb-2.5 pt-6"
       style={{ backgroundColor: colors.fill }}
     >
-      <View className={`mb-4 ${isLocked ? "opacity-50" : ""}`}>
+      <View className={`mb-4 ${isLocked && !isDark ? "opacity-50" : ""}`}>
         <LineArt drawing={drawing} width={isWide ? 330 : 145} height={56} color={colors.line} />
       </View>
       <Text variant="overline" color={colors.line}>

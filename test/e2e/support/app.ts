@@ -5,7 +5,8 @@ import type { Learner, SeededLearnerName } from "@/dev/seeded-learners/learners"
 import { installAudioTap } from "./audioTap";
 
 export async function waitForLaunch(page: Page) {
-  await expect(page.getByRole("button").first()).toBeVisible();
+  await expect(page.locator("#root > *").first()).toBeVisible();
+  await expect(page.getByLabel("Loading Earshape")).toBeHidden();
 }
 
 /** Without a learner, the app opens on Welcome. In `page.evaluate`, `earshapeDev.services` has the stand-ins. */
