@@ -22,9 +22,9 @@ export function findPresetNameError(name: string): PresetNameError | null {
   return countPresetNameCharacters(name) > MAX_PRESET_NAME_LENGTH ? "tooLong" : null;
 }
 
-/** Two names collide when their keys are equal. */
-export function getPresetNameKey(name: string): string {
-  return normalizePresetName(name).toLowerCase();
+/** Two names collide when their keys are equal. Every stored name is normalized. */
+export function getPresetNameKey(normalizedName: string): string {
+  return normalizedName.toLowerCase();
 }
 
 function appendNumber(baseName: string, suffixNumber: number): string {
@@ -35,7 +35,7 @@ function appendNumber(baseName: string, suffixNumber: number): string {
 
 /**
  * Returns the normalized `name`, with its suffix counted up until it is free: "Pad", "Pad 2", "Pad 3".
- * `otherNames` are the names of the user's other presets that are not deleted.
+ * `otherNames` are the stored names of the user's other presets that are not deleted.
  */
 export function createUniquePresetName(name: string, otherNames: readonly string[]): string {
   const takenKeys = new Set(otherNames.map(getPresetNameKey));

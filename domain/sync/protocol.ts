@@ -1,6 +1,6 @@
+import type { SyncRecord } from "./records";
 import type { ProgressEvent } from "../progress/events";
 import type { Totals } from "../progress/totals";
-import type { SyncRecord } from "./records";
 
 /** Sync queue entries, each array in the order in which its entries were written. */
 export type SyncBatch = { events: ProgressEvent[]; records: SyncRecord[] };

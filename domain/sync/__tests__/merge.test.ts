@@ -1,5 +1,3 @@
-import fc from "fast-check";
-
 import {
   buildDailyRecord,
   buildLessonRecord,
@@ -7,6 +5,7 @@ import {
   NOON,
   NOON_MS,
 } from "@/test/builders/syncData";
+import * as fc from "fast-check";
 
 import { DAY_MS } from "../../time";
 import { getTimeAfter, mergePushedRecord, mergeRecords } from "../merge";
