@@ -19,6 +19,10 @@ function defineFile<Value>(format: string, parseContent: (content: Buffer) => Va
   });
 }
 
+function defineUrl(protocol: RegExp, error: string) {
+  return z.string().pipe(z.url({ protocol, error, abort: true }));
+}
+
 const applePrivateKeyFileSchema = defineFile("a P-256 private key in PEM format", (content) => {
   const key = createPrivateKey(content);
   z.literal("prime256v1").parse(key.asymmetricKeyDetails?.namedCurve);
@@ -35,15 +39,18 @@ const FINGERPRINT_PATTERN = /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/;
 
 export const portSchema = z.coerce.number().int().min(0).max(65_535);
 export const logLevelSchema = z.enum(["debug", "info", "warn", "error", "silent"]);
-export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// URL" });
+export const databaseUrlSchema = defineUrl(/^postgres(ql)?$/, "must be a postgres:// URL");
 
 const coreSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(DEFAULT_POOL_SIZE),
   PORT: portSchema.default(3000),
-  PUBLIC_URL: z.url({ protocol: /^https$/, error: "must be an https:// URL" }),
+  PUBLIC_URL: defineUrl(/^https$/, "must be an https:// URL").refine(
+    (url) => new URL(url).pathname === "/",
+    "must have no path",
+  ),
   SECRET_KEY: z.string().min(32, "must have at least 32 characters"),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// URL" }),
+  SMTP_URL: defineUrl(/^smtps?$/, "must be an smtp:// or smtps:// URL"),
   MAIL_FROM: z.string().includes("@", "must contain an email address"),
   // No default is safe: too low puts every client in one rate limit, and too high lets a client choose its own.
   TRUSTED_PROXY_COUNT: z.string().regex(/^\d$/, "must be an integer in [0, 9]").transform(Number),

@@ -6,7 +6,7 @@ import type { HttpServer } from "./http/httpServer";
 
 const CLEANUP_INTERVAL_MS = HOUR_MS;
 
-async function deleteExpiredRows({ database, clock, logger }: Dependencies): Promise<void> {
+export async function deleteExpiredRows({ database, clock, logger }: Dependencies): Promise<void> {
   try {
     await deleteExpiredSignInCodes(database, clock.getTimeMs());
     await deleteExpiredSessions(database, clock.getTimeMs());

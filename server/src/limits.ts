@@ -5,7 +5,7 @@ export const MAX_BODY_BYTES = 512 * 1024;
 export const MAX_JSON_DEPTH = 16;
 export const MAX_PRESET_PARAMS_BYTES = 16 * 1024;
 /** Per user. Deleted presets do not count. */
-export const MAX_PRESET_COUNT = 2000;
+export const MAX_PRESET_COUNT = 5000;
 export const PULL_PAGE_SIZE = 500;
 
 export const MAX_WRONG_CODE_ATTEMPTS = 5;

@@ -18,7 +18,7 @@ const RENEWAL_INTERVAL_MS = DAY_MS;
 export type SessionVerifier = (token: string) => Promise<string | null>;
 
 /** A token has too much entropy to enumerate, so its hash needs no key. */
-function hashToken(token: string): string {
+export function hashToken(token: string): string {
   return createHash("sha256").update(token).digest("base64url");
 }
 

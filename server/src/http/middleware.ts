@@ -62,12 +62,24 @@ export function parseBearerToken(authorization = ""): string | undefined {
   return /^Bearer +(\S+)$/i.exec(authorization)?.[1];
 }
 
-export const limitBodySize: Middleware = bodyLimit({
+const enforceBodyLimit: Middleware = bodyLimit({
   maxSize: MAX_BODY_BYTES,
   onError() {
     throw new ApiError("payload_too_large", `The request body must be at most ${MAX_BODY_BYTES} bytes`);
   },
 });
+
+/** Node enforces a declared length, so such a body skips `bodyLimit`, which wraps it in a costly web stream. */
+export const limitBodySize: Middleware = async (context, next) => {
+  if (Number(context.req.header("content-length")) <= MAX_BODY_BYTES) return next();
+  try {
+    // Hono handles the errors of later middleware inside `next`, so only reading the body can throw here.
+    return await enforceBodyLimit(context, next);
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    throw new ApiError("invalid_request", "The request body ended early");
+  }
+};
 
 export const limitJsonDepth: Middleware = async (context, next) => {
   if (/json/i.test(context.req.header("content-type") ?? "")) {

@@ -1,82 +1,88 @@
+import assert from "node:assert";
+
+import { eq } from "drizzle-orm";
+import type { z } from "zod";
+
 import type { ProgressEvent } from "../../../domain/progress/events";
-import { applyEvents } from "../../../domain/progress/totals";
-import { clampEvent } from "../../../domain/sync/merge";
 import type { SyncRecord } from "../../../domain/sync/records";
+import { getAtPath } from "../../../domain/synth/objectPaths";
+import { describeValidationError } from "../api/errors";
 import { progressEventSchema } from "../api/eventSchemas";
 import { syncRecordSchema } from "../api/recordSchemas";
 import type { PushRequest, PushResult } from "../api/syncRoutes";
-import { runInTransaction, type Transaction } from "../database/database";
+import type { Clock } from "../clock";
+import { runInTransaction } from "../database/database";
+import { users } from "../database/schema";
 import type { Dependencies } from "../dependencies";
-import { enforcePresetLimit, listAcceptedValues, validateEntries, type PushedEntry } from "./pushedEntries";
-import { RecordMerger } from "./RecordMerger";
-import {
-  insertAppliedEntries,
-  lockSyncState,
-  saveChanges,
-  selectPresetNames,
-  selectStoredVersions,
-} from "./syncQueries";
+import { MAX_PRESET_COUNT } from "../limits";
+import { PushMerger } from "./PushMerger";
+import { saveChanges, selectPushSnapshot, type Connection } from "./syncQueries";
 
-/** Marks the entries as applied, and returns those that had not been applied before. */
-async function claimNewEntries(
-  transaction: Transaction,
-  userId: string,
-  events: ProgressEvent[],
-  records: SyncRecord[],
-) {
-  const newIds = await insertAppliedEntries(transaction, userId, [
-    ...events.map((event) => ({ id: event.id, event })),
-    ...records.map((record) => ({ id: record.entryId })),
-  ]);
-  // `delete` is true only once for each id, which also drops a repeat within the batch.
-  return {
-    newEvents: events.filter((event) => newIds.delete(event.id)),
-    newRecords: records.filter((record) => newIds.delete(record.entryId)),
-  };
+/** `id` is as the client spelled it, and empty when the entry has none. */
+type Entry<Value> = { id: string; parsed: z.ZodSafeParseResult<Value> };
+type Batch = { userId: string; events: Entry<ProgressEvent>[]; records: Entry<SyncRecord>[] };
+
+function parseEntry<Value>(input: unknown, schema: z.ZodType<Value>, idField: string): Entry<Value> {
+  const id = getAtPath(input, idField);
+  return { id: typeof id === "string" ? id : "", parsed: schema.safeParse(input) };
 }
 
-function createEventResult(entry: PushedEntry<ProgressEvent>): PushResult {
-  return entry.status === "rejected" ? entry : { id: entry.id, status: "accepted" };
+function applyEventEntry(merger: PushMerger, { id, parsed }: Entry<ProgressEvent>): PushResult {
+  if (!parsed.success) return { id, status: "rejected", reason: describeValidationError(parsed.error) };
+  merger.applyEvent(parsed.data);
+  return { id, status: "accepted" };
 }
 
-function createRecordResult(entry: PushedEntry<SyncRecord>, merger: RecordMerger): PushResult {
-  if (entry.status === "rejected") return entry;
-  return { id: entry.id, status: "accepted", record: merger.getCurrentVersion(entry.value) };
+function applyRecordEntry(merger: PushMerger, { id, parsed }: Entry<SyncRecord>): PushResult {
+  if (!parsed.success) return { id, status: "rejected", reason: describeValidationError(parsed.error) };
+  if (merger.applyRecord(parsed.data) === "tooManyPresets") {
+    return { id, status: "rejected", reason: `A user can have at most ${MAX_PRESET_COUNT} presets` };
+  }
+  return { id, status: "accepted", record: parsed.data };
 }
 
-/** Applies a batch under the user's row lock, so that revisions commit in the order in which they are assigned. */
-export function pushChanges(
-  { database, clock }: Dependencies,
+/** A later entry can change the same record, so this runs after all of them are applied. */
+function attachStoredVersion(merger: PushMerger, result: PushResult): PushResult {
+  if (result.status === "rejected" || !result.record) return result;
+  return { ...result, record: merger.getCurrentVersion(result.record) };
+}
+
+/** Returns null, and changes nothing, when another push of the user commits between the read and the write. */
+async function attemptPush(connection: Connection, batch: Batch, clock: Clock): Promise<PushResult[] | null> {
+  const snapshot = await selectPushSnapshot(connection, batch.userId, {
+    events: batch.events.flatMap((entry) => entry.parsed.data ?? []),
+    records: batch.records.flatMap((entry) => entry.parsed.data ?? []),
+  });
+
+  const merger = new PushMerger(snapshot, clock.getTimeMs());
+  const results = [
+    ...batch.events.map((entry) => applyEventEntry(merger, entry)),
+    ...batch.records.map((entry) => applyRecordEntry(merger, entry)),
+  ];
+
+  const changes = merger.getChanges();
+  if (changes && !(await saveChanges(connection, batch.userId, changes))) return null;
+  return results.map((result) => attachStoredVersion(merger, result));
+}
+
+export async function pushChanges(
+  { database, clock }: Pick<Dependencies, "database" | "clock">,
   userId: string,
   request: PushRequest,
 ): Promise<PushResult[]> {
-  const eventEntries = validateEntries(request.events, progressEventSchema, "id");
-  const validatedRecordEntries = validateEntries(request.records, syncRecordSchema, "entryId");
-  const hasPresets = listAcceptedValues(validatedRecordEntries).some((record) => record.type === "preset");
+  const batch = {
+    userId,
+    events: request.events.map((input) => parseEntry(input, progressEventSchema, "id")),
+    records: request.records.map((input) => parseEntry(input, syncRecordSchema, "entryId")),
+  };
+  const results = await attemptPush(database.$client, batch, clock);
+  if (results) return results;
 
+  // Two of the user's devices pushed at once. With the row locked before the read, the retry cannot conflict.
   return runInTransaction(database, async (transaction) => {
-    const state = await lockSyncState(transaction, userId);
-    const nowMs = clock.getTimeMs();
-    const presetNames = hasPresets ? await selectPresetNames(transaction, userId) : new Map<string, string>();
-    const recordEntries = enforcePresetLimit(validatedRecordEntries, presetNames.keys());
-
-    const events = listAcceptedValues(eventEntries).map((event) => clampEvent(event, nowMs));
-    const records = listAcceptedValues(recordEntries);
-    const { newEvents, newRecords } = await claimNewEntries(transaction, userId, events, records);
-
-    const merger = new RecordMerger(await selectStoredVersions(transaction, userId, records), presetNames);
-    for (const record of newRecords) merger.mergeRecord(record, nowMs);
-
-    let revision = state.revision + newEvents.length;
-    const changedRecords = merger.listChangedRecords().map((record) => ({ record, revision: ++revision }));
-    if (revision > state.revision) {
-      const totals = applyEvents(state.totals, newEvents, nowMs);
-      await saveChanges(transaction, userId, { revision, totals }, changedRecords);
-    }
-
-    return [
-      ...eventEntries.map(createEventResult),
-      ...recordEntries.map((entry) => createRecordResult(entry, merger)),
-    ];
+    await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
+    const retryResults = await attemptPush(transaction.$client, batch, clock);
+    assert(retryResults, "The revision changed under the user's row lock");
+    return retryResults;
   });
 }
