@@ -1,17 +1,18 @@
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
-import { View } from "react-native";
+import { Image, View } from "react-native";
 import { useStore } from "zustand";
 
+import splashIcon from "@/assets/icons/splash-icon.png";
 import { FONT_ASSETS } from "@/src/components/ui/fonts";
-import { DRAWINGS } from "@/src/components/ui/line-art/drawings";
-import { LineArt } from "@/src/components/ui/line-art/LineArt";
-import { COLORS } from "@/src/components/ui/tokens";
 import { useServices } from "@/src/hooks/useServices";
 import { StoresContext, useRunningStores } from "@/src/hooks/useStores";
 
 import { FailureView } from "./FailureView";
+
+/** Matches the native splash screen in app.config.js. */
+const SPLASH_ICON_SIZE = { width: 200, height: 200 };
 
 function SplashView() {
   return (
@@ -21,9 +22,7 @@ function SplashView() {
       aria-label="Loading Earshape"
       className="flex-1 items-center justify-center bg-brand"
     >
-      <View className="w-40">
-        <LineArt drawing={DRAWINGS.waveforms} width={160} height={80} color={COLORS.accent} strokeWidth={7} />
-      </View>
+      <Image source={splashIcon} style={SPLASH_ICON_SIZE} fadeDuration={0} />
     </View>
   );
 }
