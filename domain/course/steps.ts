@@ -1,6 +1,6 @@
+import type { LoudnessTrim } from "./loudnessTrim";
 import type { ControlId, PatchParams } from "../synth/patchParams";
 import type { Sequence } from "../synth/sequence";
-import type { LoudnessTrim } from "./loudnessTrim";
 
 /** `scope`, `spectrum` and `level` come from the engine's output. The others are drawn from the patch. */
 export const PLOT_KINDS = [

@@ -36,7 +36,7 @@ function estimateStepSeconds(step: StepFile): number {
     : STEP_SECONDS[step.kind];
 }
 
-function summarizeLesson({ id, moduleId, title, steps }: LessonFile): LessonSummary {
+export function summarizeLesson({ id, moduleId, title, steps }: LessonFile): LessonSummary {
   return {
     id,
     moduleId,
