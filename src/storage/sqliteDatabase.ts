@@ -5,7 +5,12 @@ import type { Database } from "./database";
 const openFiles = new Map<string, SQLiteDatabase>();
 
 async function getOpenFile(fileName: string): Promise<SQLiteDatabase> {
-  const file = openFiles.get(fileName) ?? (await openDatabaseAsync(fileName));
+  const openFile = openFiles.get(fileName);
+  if (openFile) return openFile;
+
+  const file = await openDatabaseAsync(fileName);
+  // With a write-ahead log, a commit waits for one flush to disk and not two.
+  await file.execAsync("PRAGMA journal_mode = WAL");
   openFiles.set(fileName, file);
   return file;
 }

@@ -4,14 +4,9 @@ import type { ApiSession } from "@/src/services/api/apiClient";
 import { importGuestData } from "@/src/storage/guestImport";
 import { deleteUserDatabase, openUserDatabase } from "@/src/storage/userDatabase";
 
-import {
-  assertOnline,
-  runWrite,
-  saveDeviceDocuments,
-  type ActionContext,
-  type ActiveUser,
-} from "../actionContext";
+import { assertOnline, runWrite, saveDeviceDocuments, type ActionContext } from "../actionContext";
 import { loadPresets, openUser, publishSession } from "./activeUser";
+import { loadSession } from "./loadSession";
 import { selectIsOnboarded } from "../progress/progressSelectors";
 import { refreshAccount } from "../sync/refreshAccount";
 
@@ -19,11 +14,7 @@ import { refreshAccount } from "../sync/refreshAccount";
  * The app can be killed between any two of these steps. The guest's file is deleted only after its data is the
  * account's, and a token is never stored beside another user's session.
  */
-async function switchToAccount(
-  context: ActionContext,
-  apiSession: ApiSession,
-  nowMs: number,
-): Promise<ActiveUser> {
+async function switchToAccount(context: ActionContext, apiSession: ApiSession, nowMs: number): Promise<void> {
   const { database, tokenStore } = context.services;
   const user = { id: apiSession.user.id, email: apiSession.user.email };
   const guest = context.activeUser?.isGuest ? context.activeUser : null;
@@ -40,15 +31,13 @@ async function switchToAccount(
 
   await tokenStore.setToken(apiSession.token);
   activeUser.hasToken = true;
-  return activeUser;
 }
 
 async function completeSignIn(context: ActionContext, apiSession: ApiSession): Promise<void> {
-  const activeUser = await runWrite(context, "session", (nowMs) =>
-    switchToAccount(context, apiSession, nowMs),
-  );
-  if (!activeUser) {
-    publishSession(context);
+  const result = await runWrite(context, "session", (nowMs) => switchToAccount(context, apiSession, nowMs));
+  if (result === null) {
+    // The failure may have come before or after the session was written. Storage knows which.
+    await loadSession(context);
     throw new Error("The session could not be stored");
   }
 
