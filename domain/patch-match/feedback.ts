@@ -1,4 +1,5 @@
-import { gradePatch, isSignInaudible, isSteppedControl, type ControlGrade, type MatchGoal } from "./grading";
+import { gradePatch, isSteppedControl, type ControlGrade, type MatchGoal } from "./grading";
+import { getKnobWords } from "./knobWords";
 import type { NumberControl } from "../synth/controlDefinition";
 import { getControlDefinition } from "../synth/controls";
 import type {
@@ -67,17 +68,12 @@ function describeKnobSound(definition: NumberControl, grade: ControlGrade, targe
   const attemptValue = Number(grade.attemptValue);
   const targetValue = Number(grade.targetValue);
 
-  if (controlId === "filter.cutoffHz" && targetPatch.filter.type === "hp") {
-    return attemptValue > targetValue ? "thinner" : "fuller";
-  }
   if (isRouteId(controlId) && attemptValue * targetValue < 0) {
     return `moving the ${DESTINATIONS[ROUTES[controlId].dest].label} the opposite way`;
   }
-  const describesMagnitude = isRouteId(controlId) || isSignInaudible(controlId, targetPatch);
-  const isAbove = describesMagnitude
-    ? Math.abs(attemptValue) > Math.abs(targetValue)
-    : attemptValue > targetValue;
-  return isAbove ? definition.tooHigh : definition.tooLow;
+  const { tooHigh, tooLow, isMagnitude } = getKnobWords(definition, controlId, targetPatch);
+  const isAbove = isMagnitude ? Math.abs(attemptValue) > Math.abs(targetValue) : attemptValue > targetValue;
+  return isAbove ? tooHigh : tooLow;
 }
 
 function getAdvice(grade: ControlGrade, targetPatch: PatchParams): Advice {

@@ -1,5 +1,6 @@
 import type { PatchMatchStep } from "../course/steps";
 import { getControlDefinition, getControlValue } from "../synth/controls";
+import { isSyncedRate } from "../synth/knobPositions";
 import { findNearestDivision, getDivisionRateHz } from "../synth/lfoDivisions";
 import type { ControlId, ControlValue, PatchParams } from "../synth/patchParams";
 import { isRouteId, ROUTES } from "../synth/routes";
@@ -25,15 +26,11 @@ export type ControlGrade = {
 /** `controlGrades` is in descending order of gap. */
 export type PatchGrade = { isPass: boolean; controlGrades: ControlGrade[] };
 
-function isSyncedRate(controlId: ControlId, targetPatch: PatchParams): boolean {
-  return controlId === "lfo.rateHz" && targetPatch.lfo.sync;
-}
-
 /** A stepped control has no tolerance. */
 export function isSteppedControl(controlId: ControlId, targetPatch: PatchParams): boolean {
   const definition = getControlDefinition(controlId);
   return (
-    definition.kind !== "number" || definition.isInteger === true || isSyncedRate(controlId, targetPatch)
+    definition.kind !== "number" || definition.isInteger === true || isSyncedRate(targetPatch, controlId)
   );
 }
 
@@ -51,7 +48,7 @@ function getComparableValues(controlId: ControlId, attemptPatch: PatchParams, ta
   const attemptValue = getControlValue(attemptPatch, controlId);
   const targetValue = getControlValue(targetPatch, controlId);
 
-  if (isSyncedRate(controlId, targetPatch)) {
+  if (isSyncedRate(targetPatch, controlId)) {
     const snapRate = (rateHz: ControlValue) => getDivisionRateHz(findNearestDivision(Number(rateHz)));
     return { attemptValue: snapRate(attemptValue), targetValue: snapRate(targetValue) };
   }

@@ -21,6 +21,9 @@ export function usePlaybackState<Value>(selector: (state: PlaybackState) => Valu
   return useStore(usePlaybackContext().store, selector);
 }
 
+/** It is already true while the output starts, so that a play button answers at once. */
 export function useIsSequencePlaying(): boolean {
-  return usePlaybackState(({ status, sequence }) => status === "running" && sequence !== null);
+  return usePlaybackState(
+    ({ status, sequence }) => (status === "running" || status === "starting") && sequence !== null,
+  );
 }

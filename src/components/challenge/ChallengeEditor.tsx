@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { View, type ScrollView } from "react-native";
 
 import { isPatchChallenge } from "@/domain/course/steps";
@@ -51,6 +51,13 @@ export function ChallengeEditor({
 
   const isTargetUnheard = sounds.unheardSounds.includes("target");
   const hasHeardBoth = sounds.unheardSounds.length === 0;
+
+  // On a short phone, the feedback would otherwise cover the control that it names.
+  useEffect(() => {
+    if (!lastTry) return;
+    const frameId = requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frameId);
+  }, [lastTry]);
 
   const footer = (
     <StepFooter>

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { getListeningTip } from "@/domain/patch-match/knobWords";
 import { getControlDefinition } from "@/domain/synth/controls";
 import type { ControlId } from "@/domain/synth/patchParams";
 import { PlotSlot } from "@/src/components/player/PlotSlot";
@@ -16,7 +17,7 @@ import { ListeningPanel } from "./ListeningPanel";
 import { MATCH_SOUNDS, useMatchSounds, type Challenge, type MatchSound } from "./useMatchSounds";
 
 const SOUND_DESCRIPTIONS: Record<MatchSound, string> = {
-  target: "This is the target.",
+  target: "This is the target, with every control where it belongs.",
   attempt: "The target again, with only this control set your way.",
 };
 
@@ -38,7 +39,7 @@ export function CompareView({
   onIndexChange,
 }: CompareViewProps) {
   const { step, store, stepPlayback } = challenge;
-  const { name, description } = getControlDefinition(controlId);
+  const { name } = getControlDefinition(controlId);
   const isCompactScreen = useIsCompactScreen();
   const sounds = useMatchSounds(challenge, {
     initialSound: "target",
@@ -59,7 +60,7 @@ export function CompareView({
         />
         {!isLastControl && (
           <Button
-            label="Next control"
+            label="Next"
             variant="light"
             className="flex-1"
             onPress={() => onIndexChange(controlIndex + 1)}
@@ -75,7 +76,7 @@ export function CompareView({
         <StepHeading
           step={{ id: controlId, title: name }}
           overline={`Compare · ${controlIndex + 1} of ${controlCount}`}
-          caption={description}
+          caption={getListeningTip(controlId, step.targetPatch)}
         />
       }
       stickyContent={<SoundSegments sounds={sounds} labeledSounds={MATCH_SOUNDS} />}

@@ -36,7 +36,12 @@ export function ControlPanel({ step, store, lastTry, isDisabled }: ControlPanelP
           onChange={(page) => setSelection({ page, tryNumber })}
         />
       )}
-      <View className="grow justify-center py-1">
+      <View
+        role="group"
+        aria-label="Controls"
+        aria-disabled={isDisabled}
+        className="grow justify-center py-1"
+      >
         <ControlGrid
           store={store}
           controlIds={currentPage?.controlIds ?? step.controls}

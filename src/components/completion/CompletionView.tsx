@@ -18,7 +18,7 @@ import { Medallion } from "./Medallion";
 import { RewardCard } from "./RewardCard";
 
 /** Estimated heights, from which the medallion takes the space that is left. */
-const TEXT_AND_BUTTONS_HEIGHT = 410;
+const TEXT_AND_BUTTONS_HEIGHT = 360;
 const CARD_HEIGHT = 100;
 
 type CompletionAction = { label: string; onPress: () => void };

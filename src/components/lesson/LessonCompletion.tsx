@@ -21,7 +21,7 @@ export function LessonCompletion({ lesson, palette, reward }: LessonCompletionPr
       <CompletionView
         palette={palette}
         drawing={getModuleDrawing(moduleId)}
-        title={isPerfect ? "Perfect lesson" : "Lesson complete"}
+        title={isPerfect ? "Perfect lesson" : "Nice listening"}
         message={outcome}
         reward={reward}
         primaryAction={{

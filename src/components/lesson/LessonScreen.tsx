@@ -18,7 +18,7 @@ import { OutOfHeartsView } from "./OutOfHeartsView";
 
 const LEAVE_CONFIRMATION = {
   title: "Leave this lesson?",
-  message: "Your place is saved, so you can pick up right here.",
+  message: "Your place is saved for next time.",
 };
 
 function LessonPlayer({ lesson }: { lesson: Lesson }) {
@@ -39,7 +39,7 @@ function LessonPlayer({ lesson }: { lesson: Lesson }) {
       backingTrackAsset={lesson.backingTrackAsset}
       narrationAsset={lesson.narrationAsset}
       progressFraction={calculateLessonFraction(lessonState)}
-      status={<HeartCounter isBroken={visit?.isMissed} />}
+      status={<HeartCounter isBroken={isOutOfHearts || visit?.isMissed} />}
       leaveConfirmation={isPaused ? undefined : LEAVE_CONFIRMATION}
     >
       {isPaused && <OutOfHeartsView />}

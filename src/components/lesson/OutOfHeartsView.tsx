@@ -16,7 +16,7 @@ export function OutOfHeartsView() {
     <BlockedView
       icon="heart-crack"
       title="Lesson paused"
-      message="Your place is saved. One heart is all you need to carry on."
+      message="Your place is saved. You only need one heart."
     >
       <Button label="Get a heart" variant="light" onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && <HeartsSheet onClose={() => setIsSheetOpen(false)} />}

@@ -38,7 +38,7 @@ export function PlaybackNotice({ className }: { className?: string }) {
     <Notice
       icon="headphones"
       title="Headphones help"
-      message="Everything works on the speaker, too."
+      message="The speaker works, too."
       actionLabel="OK"
       onAction={dismissHint}
       className={className}

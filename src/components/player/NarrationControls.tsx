@@ -29,12 +29,12 @@ export function NarrationControls({ stepId }: { stepId: string }) {
         >
           <Icon name={isSpeaking ? "forward-step" : "rotate-left"} size={12} color={COLORS.white} />
           <Text variant="smallBold" color={COLORS.white}>
-            {isSpeaking ? "Skip" : "Replay"}
+            {isSpeaking ? "Skip narration" : "Replay"}
           </Text>
         </Touchable>
       )}
       <IconButton
-        icon={isMuted ? "comment-slash" : "comment-dots"}
+        icon={isMuted ? "volume-xmark" : "volume-high"}
         label={isMuted ? "Unmute narration" : "Mute narration"}
         iconSize={16}
         color={COLORS.white}

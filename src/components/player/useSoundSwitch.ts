@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useLayoutEffect, useState } from "react";
 
 import { calculateListeningSeconds, calculateSwitchDelaySeconds } from "@/domain/lesson/listening";
 import type { PatchParams } from "@/domain/synth/patchParams";
-import { usePlayback, usePlaybackState } from "@/src/hooks/usePlayback";
+import { useIsSequencePlaying, usePlayback, usePlaybackState } from "@/src/hooks/usePlayback";
 
 import type { StepPlayback } from "./useStepPlayback";
 
@@ -31,7 +31,8 @@ export function useSoundSwitch<Sound>(
 ): SoundSwitch<Sound> {
   const { autoplaySeconds } = options;
   const { switchPatch, getPositionSeconds } = usePlayback();
-  const isPlaying = usePlaybackState((state) => state.status === "running" && state.sequence === sequence);
+  const isPlaying = useIsSequencePlaying();
+  const isAudible = usePlaybackState((state) => state.status === "running" && state.sequence === sequence);
   const isNarrating = usePlaybackState(({ cue }) => cue !== null);
   const [selectedSound, setSelectedId] = useState(options.initialSound);
   const [unheardSounds, setUnheardIds] = useState(options.unheardSounds);
@@ -45,18 +46,18 @@ export function useSoundSwitch<Sound>(
   useLayoutEffect(() => applySound(selectedSound), [selectedSound]);
 
   useEffect(() => {
-    if (!isPlaying || isSelectedHeard) return;
+    if (!isAudible || isSelectedHeard) return;
     const markHeard = () => setUnheardIds((sounds) => sounds.filter((sound) => sound !== selectedSound));
     const timer = setTimeout(markHeard, 1000 * calculateListeningSeconds(sequence, getPositionSeconds()));
     return () => clearTimeout(timer);
-  }, [isPlaying, isSelectedHeard, selectedSound, sequence, getPositionSeconds]);
+  }, [isAudible, isSelectedHeard, selectedSound, sequence, getPositionSeconds]);
 
   useEffect(() => {
-    if (!isPlaying || autoplaySound === undefined) return;
+    if (!isAudible || autoplaySound === undefined) return;
     const delaySeconds = calculateSwitchDelaySeconds(sequence, getPositionSeconds(), autoplaySeconds);
     const timer = setTimeout(() => setSelectedId(autoplaySound), 1000 * delaySeconds);
     return () => clearTimeout(timer);
-  }, [isPlaying, autoplaySound, autoplaySeconds, sequence, getPositionSeconds]);
+  }, [isAudible, autoplaySound, autoplaySeconds, sequence, getPositionSeconds]);
 
   function selectSound(sound: Sound) {
     setIsAutoplayOn(false);
