@@ -19,11 +19,13 @@ export function createStoredValue<Value>(
   key: string,
   defaultValue: Value,
 ): StoredValue<Value> {
+  const json = storage.getItem(key);
+  let currentValue: Value = json ? JSON.parse(json) : defaultValue;
   return {
-    get() {
-      const json = storage.getItem(key);
-      return json === null ? defaultValue : JSON.parse(json);
+    get: () => currentValue,
+    set(value) {
+      currentValue = value;
+      storage.setItem(key, JSON.stringify(value));
     },
-    set: (value) => storage.setItem(key, JSON.stringify(value)),
   };
 }
