@@ -7,6 +7,7 @@ import {
   MATRIX_SOURCES,
   VOICE_MODES,
   WAVETABLES,
+  type ControlValue,
   type Effect,
   type MatrixSlot,
   type PatchParams,
@@ -136,6 +137,11 @@ export const NAMES: Record<string, PatchTest> = {
   dry: (patch) => !EFFECTS.some((effect) => isEffectOn(patch, effect)),
 };
 
+function parseValue(text: string): ControlValue {
+  if (text === "true" || text === "false") return text === "true";
+  return Number.isNaN(Number(text)) ? text : Number(text);
+}
+
 /** Parses `CONTROL=VALUE`, `CONTROL<NUMBER` or `CONTROL>NUMBER`. */
 function parseComparison(name: string): PatchTest {
   const [, controlId = "", operator, valueText = ""] = /^([\w.]+)([=<>])(.+)$/.exec(name) ?? [];
@@ -145,9 +151,7 @@ function parseComparison(name: string): PatchTest {
     );
 
   const definition = getControlDefinition(controlId);
-  const value = { number: Number(valueText), choice: valueText, switch: valueText === "true" }[
-    definition.kind
-  ];
+  const value = parseValue(valueText);
   const [valueError] = findValueErrors(controlId, value, definition);
   if (valueError) throw new Error(`"${name}": ${valueError}`);
 

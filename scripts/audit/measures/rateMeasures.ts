@@ -25,7 +25,10 @@ function measureMovementHz(
   probe: Probe,
 ): number {
   const seconds = 3 / nominalRateHz + 0.2;
-  return measureRepetitionHz(probe.renderHeldNote(isolateMovement(patch, movement), seconds, CARRIER_NOTE));
+  const samples = probe.renderHeldNote(isolateMovement(patch, movement), seconds, CARRIER_NOTE);
+  const rateHz = measureRepetitionHz(samples);
+  // Anything faster is the partials of a steady tone beating against the analysis frames.
+  return rateHz <= 4 * nominalRateHz ? rateHz : 0;
 }
 
 /** The rate of the LFO's movement, or 0 when it is not routed. */

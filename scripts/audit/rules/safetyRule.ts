@@ -11,7 +11,7 @@ import type { Listener } from "../Listener";
 const MAX_PEAK_DBFS = -1;
 const SILENT_PEAK_DBFS = -50;
 
-export function checkPeak({ left, right }: StereoAudio): Finding {
+function checkPeak({ left, right }: StereoAudio): Finding {
   const peakDbfs = convertGainToDb(Math.max(measurePeak(left), measurePeak(right)));
   return {
     isPassed: peakDbfs <= MAX_PEAK_DBFS,

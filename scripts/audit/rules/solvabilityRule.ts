@@ -38,9 +38,7 @@ function checkSolution(step: PatchMatchStep, listener: Listener): Finding[] {
   if (!isPass || ungradedIds.length === 0) return [reachFinding];
 
   const target = applyLoudnessTrim(step.targetPatch, step.trim);
-  const difference = findWidest(
-    compareBands(target, applyLoudnessTrim(solution, step.trim), listener, target),
-  );
+  const difference = findWidest(compareBands(target, applyLoudnessTrim(solution, step.trim), listener));
   return [
     reachFinding,
     {

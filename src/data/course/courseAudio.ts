@@ -1,7 +1,7 @@
 import type { AudioAsset } from "@/src/services/audio/audioPlayer";
 
-import { BACKING_FILES, CUE_FILES, NARRATION_FILES } from "../generated/contentFiles";
 import { readBundledFile } from "./bundledFiles";
+import { BACKING_FILES, CUE_FILES, NARRATION_FILES } from "../generated/contentFiles";
 
 export type NarrationCue = { startSeconds: number; endSeconds: number };
 

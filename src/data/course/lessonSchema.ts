@@ -25,6 +25,12 @@ const choicesSchema = z
     }
   });
 
+const UNUSED_TOLERANCE_ISSUE = { path: ["tolerance"], error: "tolerance must list only graded controls" };
+
+function hasOnlyKeys(record: object | undefined, keys: string[]): boolean {
+  return Object.keys(record ?? {}).every((key) => keys.includes(key));
+}
+
 const stepFields = {
   id: textSchema,
   title: textSchema,
@@ -38,18 +44,23 @@ const stepFields = {
   controls: controlsSchema,
 };
 
-const narrationStepSchema = z.strictObject({
-  ...stepFields,
-  kind: z.literal("narration"),
-  narration: textSchema,
-  controls: z.array(controlIdSchema).default([]),
-  patchA: soundSchema.optional(),
-  examples: z
-    .array(z.strictObject({ label: textSchema, patch: soundSchema }))
-    .min(2)
-    .max(6)
-    .optional(),
-});
+const narrationStepSchema = z
+  .strictObject({
+    ...stepFields,
+    kind: z.literal("narration"),
+    narration: textSchema,
+    controls: z.array(controlIdSchema).default([]),
+    patchA: soundSchema.optional(),
+    examples: z
+      .array(z.strictObject({ label: textSchema, patch: soundSchema }))
+      .min(2)
+      .max(6)
+      .optional(),
+  })
+  .refine(({ patchA, examples }) => !(patchA && examples), {
+    path: ["patchA"],
+    error: "patchA must be omitted when there are examples. Use basePatch for what they share",
+  });
 
 const tryStepSchema = z.strictObject({
   ...stepFields,
@@ -96,15 +107,17 @@ const identifyEffectStepSchema = z
     },
   );
 
-const patchMatchStepSchema = z.strictObject({
-  ...stepFields,
-  kind: z.literal("patchMatch"),
-  /** The starting values of `controls`. Every other control holds the target's value. */
-  patchA: soundSchema.optional(),
-  targetPatch: soundSchema,
-  tolerance: toleranceSchema,
-  explanation: textSchema,
-});
+const patchMatchStepSchema = z
+  .strictObject({
+    ...stepFields,
+    kind: z.literal("patchMatch"),
+    /** The starting values of `controls`. Every other control holds the target's value. */
+    patchA: soundSchema.optional(),
+    targetPatch: soundSchema,
+    tolerance: toleranceSchema,
+    explanation: textSchema,
+  })
+  .refine(({ tolerance, controls }) => hasOnlyKeys(tolerance, controls), UNUSED_TOLERANCE_ISSUE);
 
 const stepSchema = z.discriminatedUnion("kind", [
   narrationStepSchema,
@@ -141,16 +154,18 @@ export const lessonSchema = z
   });
 
 /** `targetPatch` overrides the init patch. */
-export const checkpointSchema = z.strictObject({
-  actId: z.int().positive(),
-  description: textSchema,
-  backingTrackAsset: textSchema,
-  sequence: textSchema,
-  targetPatch: soundSchema,
-  gradedControls: controlsSchema,
-  tolerance: toleranceSchema,
-  explanation: textSchema,
-});
+export const checkpointSchema = z
+  .strictObject({
+    actId: z.int().positive(),
+    description: textSchema,
+    backingTrackAsset: textSchema,
+    sequence: textSchema,
+    targetPatch: soundSchema,
+    gradedControls: controlsSchema,
+    tolerance: toleranceSchema,
+    explanation: textSchema,
+  })
+  .refine(({ tolerance, gradedControls }) => hasOnlyKeys(tolerance, gradedControls), UNUSED_TOLERANCE_ISSUE);
 
 export type StepFile = z.infer<typeof stepSchema>;
 export type LessonFile = z.infer<typeof lessonSchema>;

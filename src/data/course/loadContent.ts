@@ -1,13 +1,13 @@
 import type { Checkpoint, GradedStep, Lesson } from "@/domain/course/steps";
 import type { Sequence } from "@/domain/synth/sequence";
 
-import { CHECKPOINT_FILES, LESSON_FILES, SEQUENCE_FILES, TRIM_FILES } from "../generated/contentFiles";
 import { readBundledFile } from "./bundledFiles";
 import { findQuestionSummary } from "./lessonIndex";
 import { checkpointSchema, lessonSchema } from "./lessonSchema";
 import { parseContent } from "./parseContent";
 import { getCheckpointId, resolveCheckpoint, resolveLesson, type ContentSources } from "./resolveContent";
 import { sequenceSchema } from "./sequenceSchema";
+import { CHECKPOINT_FILES, LESSON_FILES, SEQUENCE_FILES, TRIM_FILES } from "../generated/contentFiles";
 
 const sequenceCache = new Map<string, Sequence>();
 
