@@ -8,16 +8,19 @@ const MAX_CONTENT_WIDTH = 860;
 
 type Layout = {
   gap: number;
+  knobPadding: number;
   keyboardHeight: number;
   /** From the largest to the smallest that the screen's height allows. */
   knobSizes: readonly ControlSize[];
 };
 
 function getLayout(windowHeight: number): Layout {
-  if (windowHeight >= 1000) return { gap: 16, keyboardHeight: 240, knobSizes: ["large", "medium"] };
-  if (windowHeight >= 780) return { gap: 10, keyboardHeight: 136, knobSizes: ["medium", "small"] };
-  if (windowHeight >= 660) return { gap: 8, keyboardHeight: 108, knobSizes: ["small"] };
-  return { gap: 6, keyboardHeight: 84, knobSizes: ["tiny"] };
+  if (windowHeight >= 1000)
+    return { gap: 16, knobPadding: 8, keyboardHeight: 240, knobSizes: ["large", "medium"] };
+  if (windowHeight >= 780)
+    return { gap: 10, knobPadding: 6, keyboardHeight: 136, knobSizes: ["medium", "small"] };
+  if (windowHeight >= 660) return { gap: 8, knobPadding: 0, keyboardHeight: 108, knobSizes: ["small"] };
+  return { gap: 6, knobPadding: 0, keyboardHeight: 84, knobSizes: ["tiny"] };
 }
 
 export function useFreePlayLayout(): Layout & { contentWidth: number } {

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { ActivityIndicator, ScrollView, View } from "react-native";
 
 import { getFactoryPresets } from "@/src/data/factoryPresets";
@@ -40,7 +40,7 @@ function NoPresets({ onBrowseFactory }: { onBrowseFactory: () => void }) {
     <ScrollView contentContainerClassName={CONTENT_COLUMN_CLASSES}>
       <EmptyState
         drawing={DRAWINGS.pad}
-        title="No patches yet – open Free Play."
+        title={"No patches yet –\nopen Free Play."}
         message="Sounds that you save, and the patches you build at checkpoints, collect here."
       >
         <View className="gap-1">
@@ -91,6 +91,13 @@ function PatchLibrary() {
   }
 
   const selectedSound = findSelectedSound();
+  const hasSelection = selectedSound !== undefined;
+  const { stopPreview } = preview;
+
+  // A sound that was deleted, or that is in the other list, has no row to stop it from.
+  useEffect(() => {
+    if (!hasSelection) stopPreview();
+  }, [hasSelection, stopPreview]);
 
   return (
     <Screen

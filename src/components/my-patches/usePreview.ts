@@ -40,7 +40,7 @@ export function usePreview() {
     setSelectedId(soundId);
   }
 
-  return { selectedId, getStatus, togglePreview };
+  return { selectedId, getStatus, togglePreview, stopPreview: playback.stopSequence };
 }
 
 export type Preview = ReturnType<typeof usePreview>;

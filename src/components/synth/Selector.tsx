@@ -8,18 +8,23 @@ import { LFO_SHAPES, WAVETABLES, type ControlId } from "@/domain/synth/patchPara
 import { ControlFrame } from "./ControlFrame";
 import { ControlLabel } from "./ControlLabel";
 import type { ControlProps } from "./controlProps";
-import { createLfoCurve, createWavetableCurve } from "./plots/signalCurves";
+import { createLfoCurve, createWavetableCurve, smoothCurve } from "./plots/signalCurves";
 import { Segments } from "./Segments";
 import { WaveSelector } from "./WaveSelector";
 import type { Drawing } from "../ui/line-art/drawing";
 
 type Glyphs = Record<string, Drawing>;
 
+const GLYPH_SMOOTHING_RADIUS = 0.02;
+
 const WAVETABLE_GLYPHS: Glyphs = Object.fromEntries(
-  WAVETABLES.map((wavetable) => [wavetable, [createWavetableCurve({ wavetable, position: 0 }, 1)]]),
+  WAVETABLES.map((wavetable) => [
+    wavetable,
+    [smoothCurve(createWavetableCurve({ wavetable, position: 0 }, 1), GLYPH_SMOOTHING_RADIUS)],
+  ]),
 );
 const LFO_GLYPHS: Glyphs = Object.fromEntries(
-  LFO_SHAPES.map((shape) => [shape, [createLfoCurve(shape, shape === "sampleAndHold" ? 4 : 1.5)]]),
+  LFO_SHAPES.map((shape) => [shape, [createLfoCurve(shape, shape === "sampleAndHold" ? 5 : 2)]]),
 );
 
 const CONTROL_GLYPHS: Partial<Record<ControlId, Glyphs>> = {

@@ -53,7 +53,9 @@ export function UnderlineTabs<Page extends { title: string }>({
               >
                 {page.title}
               </Text>
-              {isMarked && <View className="absolute -right-2 top-3 h-1.5 w-1.5 rounded-full bg-accent" />}
+              {isMarked && (
+                <View className="absolute top-1.5 h-1.5 w-1.5 self-center rounded-full bg-accent" />
+              )}
               {isSelected && <View className="absolute inset-x-0 bottom-0 h-[3px] rounded-t-full bg-white" />}
             </View>
           </OptionButton>

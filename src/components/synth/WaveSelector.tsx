@@ -15,7 +15,7 @@ const MAX_OPTIONS_IN_ONE_ROW = 5;
 
 const LAYOUTS = {
   /** One row of glyphs without names. It scrolls where 44-point options do not fit. */
-  strip: { glyphWidth: 26, glyphHeight: 20, padding: "" },
+  strip: { glyphWidth: 29, glyphHeight: 20, padding: "" },
   grid: { glyphWidth: 34, glyphHeight: 20, padding: "pb-1.5 pt-2.5" },
   largeGrid: { glyphWidth: 44, glyphHeight: 32, padding: "pb-3 pt-4" },
 };
@@ -57,7 +57,7 @@ export function WaveSelector({ label, options, value, onChange, layout, ...optio
               width={glyphWidth}
               height={glyphHeight}
               color={color}
-              strokeWidth={2}
+              strokeWidth={1.7}
             />
           </View>
           {!isStrip && (

@@ -19,22 +19,23 @@ export type DragHandlers = {
 };
 
 function createDrag(store: PatchStore, { testId, onBegin, onChange, onActiveChange }: DragHandlers) {
-  let isActive = false;
+  // Babel compiles gesture callbacks as worklets, which copy the variables that they capture. An object is shared.
+  const state = { isActive: false };
 
   function startDrag() {
-    isActive = true;
+    state.isActive = true;
     store.getState().beginDrag();
     onActiveChange(true);
   }
 
   function finishDrag() {
-    if (!isActive) return;
-    isActive = false;
+    if (!state.isActive) return;
+    state.isActive = false;
     store.getState().endDrag();
     onActiveChange(false);
   }
 
-  // The engine is called from the JavaScript thread, so the callbacks run there and not as worklets.
+  // The engine is called from the JavaScript thread, so the callbacks run there.
   const gesture = Gesture.Pan()
     .withTestId(testId)
     .runOnJS(true)

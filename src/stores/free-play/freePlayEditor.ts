@@ -14,7 +14,7 @@ const MAX_UNDO_STEPS = 100;
 /** A patch to open. It has a `presetId` when it is one of the user's presets, and a `sequenceId` when it has a riff. */
 export type Sound = { name: string; params: PatchParams; presetId?: string; sequenceId?: string };
 
-export const INIT_SOUND: Sound = { name: "New patch", params: INIT_PATCH };
+export const INIT_SOUND: Sound = { name: "Untitled", params: INIT_PATCH };
 
 /** `draft.params` is the patch after the last finished edit, so it does not change during a drag. */
 export type EditorState = { draft: FreePlayDraft; undoStack: PatchParams[]; redoStack: PatchParams[] };

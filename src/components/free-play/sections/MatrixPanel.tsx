@@ -12,6 +12,8 @@ import { Knob } from "../../synth/knob/Knob";
 import { StorePlotArea } from "../../synth/plots/Plot";
 import { Chip } from "../../ui/Chip";
 import { IconButton } from "../../ui/IconButton";
+import { DRAWINGS } from "../../ui/line-art/drawings";
+import { LineArt } from "../../ui/line-art/LineArt";
 import { Text } from "../../ui/Text";
 import { COLORS } from "../../ui/tokens";
 import { useFreePlayLayout } from "../useFreePlayLayout";
@@ -30,10 +32,31 @@ function getInitialAmount(routeId: RouteId): number {
 }
 
 function getSummary(routeCount: number): string {
-  if (routeCount === 0) return "No routes yet. A route turns a knob for you as you play.";
   if (routeCount === MAX_MATRIX_SLOTS)
     return `All ${MAX_MATRIX_SLOTS} routes are in use. Remove one to add another.`;
   return `${routeCount} of ${MAX_MATRIX_SLOTS} routes`;
+}
+
+function NoRoutes() {
+  return (
+    <View className="grow items-center justify-center gap-1 py-2">
+      <View className="mb-2 w-1/2 max-w-64">
+        <LineArt
+          drawing={DRAWINGS.matrix}
+          width={170}
+          height={72}
+          color={COLORS.accent}
+          faintColor={COLORS.white}
+        />
+      </View>
+      <Text variant="heading" role="heading" color={COLORS.white}>
+        No routes yet
+      </Text>
+      <Text color={COLORS.darkSecondaryText} className="max-w-72 text-center">
+        A route turns a knob for you while you play. Try LFO to pitch.
+      </Text>
+    </View>
+  );
 }
 
 export function MatrixPanel() {
@@ -60,7 +83,7 @@ export function MatrixPanel() {
         contentContainerStyle={{ flexGrow: 1, gap }}
       >
         <View className="grow rounded-card bg-darkPanel px-3 py-2" style={{ minHeight: diagramHeight + 16 }}>
-          <StorePlotArea store={store} kind="matrix" />
+          {routeIds.length === 0 ? <NoRoutes /> : <StorePlotArea store={store} kind="matrix" />}
         </View>
         <View className="flex-row items-center gap-3 pl-1">
           <Text variant="small" color={COLORS.darkSecondaryText} className="flex-1">

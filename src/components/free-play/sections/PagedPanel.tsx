@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import type { ControlId } from "@/domain/synth/patchParams";
 import { useFreePlayEditor } from "@/src/hooks/useFreePlayEditor";
@@ -7,14 +8,14 @@ import type { PatchStore } from "@/src/stores/patchStore";
 
 import { Control } from "../../synth/Control";
 import { KNOB_DIAMETERS } from "../../synth/controlProps";
+import { UnderlineTabs } from "../../synth/UnderlineTabs";
 import { Text } from "../../ui/Text";
 import { COLORS } from "../../ui/tokens";
 import { useFreePlayLayout } from "../useFreePlayLayout";
 import { PagePlot } from "./PagePlot";
-import { PageTabs } from "./PageTabs";
 import type { SectionPage } from "./sectionPages";
 
-const MIN_KNOB_GAP = 3;
+const MIN_KNOB_GAP = 10;
 
 type PageProps = { store: PatchStore; page: SectionPage };
 
@@ -35,13 +36,13 @@ function UnusedHint({ store, page }: PageProps) {
 }
 
 function ControlRow({ store, page }: PageProps) {
-  const { contentWidth, knobSizes } = useFreePlayLayout();
+  const { contentWidth, knobSizes, knobPadding } = useFreePlayLayout();
   const controls = Object.entries(page.controlLabels) as [ControlId, string][];
   const maxDiameter = contentWidth / controls.length - MIN_KNOB_GAP;
   const size = knobSizes.find((knobSize) => KNOB_DIAMETERS[knobSize] <= maxDiameter) ?? "tiny";
 
   return (
-    <View className="flex-row justify-center">
+    <View className="flex-row justify-center" style={{ paddingVertical: knobPadding }}>
       {controls.map(([controlId, label]) => (
         <View key={controlId} className="max-w-[34%] flex-1">
           <Control store={store} controlId={controlId} label={label} size={size} />
@@ -56,6 +57,25 @@ type PagedPanelProps = {
   pageIndex: number;
   onPageChange: (pageIndex: number) => void;
 };
+
+/** A dot marks each optional part that is in use. */
+function PageTabs({ store, pages, pageIndex, onPageChange }: PagedPanelProps & { store: PatchStore }) {
+  const usedPages = useStore(
+    store,
+    useShallow(({ patch }) => pages.filter((page) => page.isInUse?.(patch))),
+  );
+
+  return (
+    <UnderlineTabs
+      pages={pages}
+      selectedPage={pages[pageIndex]}
+      markedPages={usedPages}
+      markHint="In use"
+      onChange={(page) => onPageChange(pages.indexOf(page))}
+      className="border-b border-darkBackground"
+    />
+  );
+}
 
 /** The plot takes the free height. The panel scrolls only when large text makes it overflow. */
 export function PagedPanel({ pages, pageIndex, onPageChange }: PagedPanelProps) {

@@ -12,9 +12,9 @@ import { createWavetableCurve } from "../../synth/plots/signalCurves";
 import { buildCurvePath } from "../../ui/line-art/drawing";
 import { COLORS } from "../../ui/tokens";
 
-const FAINT_FRAME_POSITIONS = [0, 0.2, 0.4, 0.6, 0.8, 1];
+const FAINT_FRAME_POSITIONS = [0, 0.125, 0.25, 0.375, 0.5, 0.625, 0.75, 0.875, 1];
 /** The offset from the first frame to the last, as fractions of the plot's size. */
-const DEPTH = { x: 0.34, y: 0.5 };
+const DEPTH = { x: 0.42, y: 0.34 };
 const STROKE_WIDTH = 2.5;
 
 type FrameProps = { wavetable: Wavetable; position: number; size: Size; isFaint?: boolean };

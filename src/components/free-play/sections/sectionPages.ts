@@ -1,7 +1,7 @@
 import type { SynthSection } from "@/domain/synth/controlDefinition";
-import { getActiveRoutes } from "@/domain/synth/modulation";
+import { isOsc2InUse, isSourceRouted } from "@/domain/synth/inactiveControls";
 import { PARAMETERS } from "@/domain/synth/parameters";
-import type { ControlId, Effect, MatrixSource, PatchParams } from "@/domain/synth/patchParams";
+import type { ControlId, Effect, PatchParams } from "@/domain/synth/patchParams";
 
 export type PagePlotKind =
   "osc1" | "osc2" | "mix" | "scope" | "filter" | "ampEnv" | "filtEnv" | "lfo" | Effect;
@@ -18,15 +18,6 @@ export type SectionPage = {
   /** Says how to hear the part while it is not in use. */
   unusedHint?: string;
 };
-
-function isSourceRouted(patch: PatchParams, source: MatrixSource): boolean {
-  return getActiveRoutes(patch).some((route) => route.source === source);
-}
-
-function isOsc2InUse(patch: PatchParams): boolean {
-  const isRouted = getActiveRoutes(patch).some(({ dest }) => ["osc2.level", "fm", "ring"].includes(dest));
-  return isRouted || patch.osc2.level > 0 || patch.fm > 0 || patch.ring > 0;
-}
 
 function createEffectPage(effect: Effect, controlLabels: SectionPage["controlLabels"]): SectionPage {
   return {

@@ -15,7 +15,7 @@ const sampleBlip: Curve = (x) => Math.exp(-22 * x);
 function drawDistortion({ distortion }: Effects, mix: number): Drawing {
   const sampleDry: Curve = (x) => 0.85 * sampleSine(2 * x);
   const sampleWet: Curve = (x) => 0.6 * Math.tanh((2 + 14 * distortion.drive ** 2) * sampleDry(x));
-  return [(x) => mixValues(sampleDry(x), sampleWet(x), Math.sqrt(mix)), sampleDry];
+  return [(x) => mixValues(sampleDry(x), sampleWet(x), mix), sampleDry];
 }
 
 function drawChorus({ chorus }: Effects, mix: number): Drawing {

@@ -1,5 +1,6 @@
 import type { PlotKind } from "@/domain/course/steps";
 import { getKnobPosition } from "@/domain/synth/knobPositions";
+import { findNearestDivision, getDivisionRateHz } from "@/domain/synth/lfoDivisions";
 import { getActiveRoutes } from "@/domain/synth/modulation";
 import {
   EFFECTS,
@@ -49,7 +50,8 @@ export function drawOscillator(patch: PatchParams, controlId?: ControlId): Drawi
 }
 
 export function createPatchLfoCurve({ lfo }: PatchParams): Curve {
-  return createLfoCurve(lfo.shape, getCycleCount(lfo.rateHz) * (lfo.shape === "sampleAndHold" ? 2 : 1));
+  const rateHz = lfo.sync ? getDivisionRateHz(findNearestDivision(lfo.rateHz)) : lfo.rateHz;
+  return createLfoCurve(lfo.shape, getCycleCount(rateHz) * (lfo.shape === "sampleAndHold" ? 2 : 1));
 }
 
 function drawBeating({ osc1, osc2 }: PatchParams): Drawing {

@@ -14,6 +14,10 @@ const FILTER_AXIS_DB = { min: -42, max: 28 };
 const FM_DEPTH_CYCLES = 8 / (2 * Math.PI);
 const PEAK_SEARCH_POINT_COUNT = 96;
 
+const SMOOTHING_SAMPLE_COUNT = 120;
+/** Example values for sample and hold, far enough apart to read as steps in a small glyph. */
+const RANDOM_LFO_STEPS = [0.2, -0.9, 1, -0.3, 0.6, -1, -0.4, 0.8, 0, -0.7, 0.5];
+
 const NOISE_SAMPLES = Array.from({ length: 160 }, createSeededRandom("noise")).map((value) => 2 * value - 1);
 
 /** Reads one cycle of `samples` at `phaseCycles`, with linear interpolation. */
@@ -24,6 +28,20 @@ function sampleCycle(samples: readonly number[], phaseCycles: number): number {
 }
 
 export const sampleNoise: Curve = (x) => sampleCycle(NOISE_SAMPLES, x);
+
+/** Removes detail that a small drawing cannot show. `radius` is the reach of a moving average along x. */
+export function smoothCurve(curve: Curve, radius: number): Curve {
+  const reach = Math.round(radius * SMOOTHING_SAMPLE_COUNT);
+  const samples = Array.from({ length: SMOOTHING_SAMPLE_COUNT + 1 }, (_, index) =>
+    curve(index / SMOOTHING_SAMPLE_COUNT),
+  );
+  const averages = samples.map((_, index) => {
+    const neighbors = samples.slice(Math.max(0, index - reach), index + reach + 1);
+    return neighbors.reduce((sum, sample) => sum + sample) / neighbors.length;
+  });
+  const peak = Math.max(Number.EPSILON, ...averages.map(Math.abs));
+  return (x) => sampleCycle(averages, (x * SMOOTHING_SAMPLE_COUNT) / averages.length) / peak;
+}
 
 export function createWavetableCurve(
   { wavetable, position }: { wavetable: Wavetable; position: number },
@@ -61,8 +79,12 @@ export function createMixedWaveCurve(patch: PatchParams, cycleCount: number): Cu
 }
 
 export function createLfoCurve(shape: LfoShape, cycleCount: number): Curve {
-  // The last point stays inside the last cycle, so that a saw or a square does not end on a jump.
-  return (x) => calculateLfoValue(shape, Math.min(x, 0.999) * cycleCount);
+  return (x) => {
+    // The last point stays inside the last cycle, so that a saw or a square does not end on a jump.
+    const phaseCycles = Math.min(x, 0.999) * cycleCount;
+    if (shape !== "sampleAndHold") return calculateLfoValue(shape, phaseCycles);
+    return RANDOM_LFO_STEPS[Math.floor(phaseCycles) % RANDOM_LFO_STEPS.length] ?? 0;
+  };
 }
 
 /** Returns the number of cycles to draw for a rate. It grows with the rate, and stays readable from 0.05 to 20 Hz. */
