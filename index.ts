@@ -30,7 +30,7 @@ const services: Services = {
   apiClient: createApiClient({ baseUrl: apiUrl, tokenStore: secureTokenStore }),
   tokenStore: secureTokenStore,
   database: sqliteDatabase,
-  appleAuth: createAppleAuthSession({ apiUrl, appLinkPrefix: APP_LINK_PREFIX, appleServicesId }),
+  appleAuth: createAppleAuthSession({ appLinkPrefix: APP_LINK_PREFIX, appleServicesId }),
   billing: createStoreBilling(deviceNetwork, systemClock),
   push: localPushService,
   network: deviceNetwork,

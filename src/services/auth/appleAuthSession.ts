@@ -5,20 +5,20 @@ import type { AppleAuth } from "./appleAuth";
 
 const APPLE_DISCOVERY = { authorizationEndpoint: "https://appleid.apple.com/auth/authorize" };
 
-type Settings = { apiUrl: string; appLinkPrefix: string; appleServicesId: string };
+type Settings = { appLinkPrefix: string; appleServicesId: string };
 
 /**
  * With the email scope, Apple returns its result only as a form post. So Apple posts to the server, and the server
  * redirects to an app link with the result in its fragment.
  */
-export function createAppleAuthSession({ apiUrl, appLinkPrefix, appleServicesId }: Settings): AppleAuth {
+export function createAppleAuthSession({ appLinkPrefix, appleServicesId }: Settings): AppleAuth {
   return {
     async requestCredential() {
       const rawNonce = randomUUID();
       const sharedConfig = { clientId: appleServicesId, state: randomUUID(), usePKCE: false };
       const appleRequest = new AuthRequest({
         ...sharedConfig,
-        redirectUri: `${apiUrl}/auth/apple/callback`,
+        redirectUri: new URL("/auth/apple/callback", appLinkPrefix).href,
         responseType: "code id_token",
         scopes: ["email"],
         extraParams: {

@@ -17,7 +17,6 @@ jest.mock("expo-crypto", () => {
 const browser = jest.mocked(openAuthSessionAsync);
 
 const appleAuth = createAppleAuthSession({
-  apiUrl: "https://api.example.com",
   appLinkPrefix: "https://example.com/app",
   appleServicesId: "com.example.signin",
 });
@@ -48,7 +47,7 @@ it("asks Apple to post its result to the server", async () => {
 
   expect(getAppleParameters()).toMatchObject({
     client_id: "com.example.signin",
-    redirect_uri: "https://api.example.com/auth/apple/callback",
+    redirect_uri: "https://example.com/auth/apple/callback",
     response_mode: "form_post",
     response_type: "code id_token",
     scope: "email",
