@@ -1,5 +1,5 @@
 import type { ControlDefinition } from "./controlDefinition";
-import { isJsonObject } from "./objectPaths";
+import { isJsonObject, type JsonObject } from "./objectPaths";
 import { isParameterId, PARAMETER_IDS, PARAMETERS } from "./parameters";
 import { MATRIX_DESTINATIONS, MATRIX_SOURCES, MAX_MATRIX_SLOTS } from "./patchParams";
 
@@ -63,11 +63,20 @@ function findFieldErrors(path: string, value: unknown, options: ValidationOption
   const isGroup = PARAMETER_IDS.some((parameterId) => parameterId.startsWith(`${path}.`));
   if (!isGroup) return options.allowUnknownFields ? [] : [`${path} is not a patch field`];
   if (!isJsonObject(value)) return [`${path} must be an object, got ${describeValue(value)}`];
-  return Object.entries(value).flatMap(([key, child]) => findFieldErrors(`${path}.${key}`, child, options));
+  return findGroupErrors(`${path}.`, value, options);
+}
+
+function findGroupErrors(pathPrefix: string, group: JsonObject, options: ValidationOptions): string[] {
+  return Object.entries(group).flatMap(([key, value]) =>
+    // A dotted key would pass for a field's path here, and then be ignored when the patch is merged.
+    key.includes(".")
+      ? [`the key "${pathPrefix}${key}" must be written as nested objects`]
+      : findFieldErrors(pathPrefix + key, value, options),
+  );
 }
 
 /** Checks a complete or sparse patch against the parameter table. Each message names the field and its value. */
 export function findPatchErrors(patch: unknown, options: ValidationOptions = {}): string[] {
   if (!isJsonObject(patch)) return [`patch must be an object, got ${describeValue(patch)}`];
-  return Object.entries(patch).flatMap(([key, value]) => findFieldErrors(key, value, options));
+  return findGroupErrors("", patch, options);
 }

@@ -1,5 +1,6 @@
 import { CONTROL_IDS, getControlDefinition, getControlValue } from "@/domain/synth/controls";
 import type { ControlId, ControlValue, PatchParams } from "@/domain/synth/patchParams";
+import { getRouteId, isRouteId } from "@/domain/synth/routes";
 import { MAX_SEQUENCE_NOTES, type SequenceNote } from "@/domain/synth/sequence";
 
 /** A choice becomes its index and a switch 0 or 1. An unknown choice becomes NaN, which the core ignores. */
@@ -11,9 +12,18 @@ export function encodeControlValue(controlId: ControlId, value: ControlValue): n
   return optionIndex === -1 ? NaN : optionIndex;
 }
 
-/** Returns one value for each of `CONTROL_IDS`. */
+/** Returns one value for each of `CONTROL_IDS`. Two matrix slots on the same route add up. */
 export function encodePatch(patch: PatchParams): number[] {
-  return CONTROL_IDS.map((controlId) => encodeControlValue(controlId, getControlValue(patch, controlId)));
+  const routeAmounts = new Map<ControlId, number>();
+  for (const slot of patch.mod) {
+    const routeId = getRouteId(slot);
+    routeAmounts.set(routeId, (routeAmounts.get(routeId) ?? 0) + slot.amount);
+  }
+  return CONTROL_IDS.map((controlId) =>
+    isRouteId(controlId)
+      ? (routeAmounts.get(controlId) ?? 0)
+      : encodeControlValue(controlId, getControlValue(patch, controlId)),
+  );
 }
 
 export function encodeSequenceNotes(notes: readonly SequenceNote[]): number[] {
