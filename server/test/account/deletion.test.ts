@@ -57,7 +57,7 @@ it.each([
   const response = learner.post(path, body);
   await lock.waitUntilBlocked();
 
-  await lock.deleteUser();
+  await lock.deleteUser(learner.user.id);
   await lock.release();
 
   expect(getOutcome(await response)).toBe("401 unauthorized");

@@ -4,10 +4,9 @@ import { describe, expect, it } from "vitest";
 import { createKeyring } from "../../src/auth/keyring";
 import { startMockAppleIssuer } from "../mocks/mockAppleIssuer";
 import { createTokenIssuer } from "../mocks/tokenIssuer";
-import { dumpDatabase } from "../support/databaseProbes";
+import { dumpDatabase, runOverlappingSignIns } from "../support/databaseProbes";
 import { setUpServer } from "../support/fixtures";
 import { createBearerClient, getOutcome } from "../support/httpClient";
-import { buildList } from "../support/syncBuilders";
 import { TestClock, YESTERDAY } from "../support/TestClock";
 import { createEmail } from "../support/testServer";
 
@@ -112,7 +111,7 @@ describe("account matching", () => {
   });
 
   it("creates one user for concurrent first sign-ins with no address", async () => {
-    const sessions = await Promise.all(buildList(5, () => signInWithApple({ sub: "concurrent" })));
+    const sessions = await runOverlappingSignIns(server, 2, () => signInWithApple({ sub: "concurrent" }));
 
     expect(new Set(sessions.map((session) => session.user.id)).size).toBe(1);
   });

@@ -4,7 +4,12 @@ import { describe, expect, it } from "vitest";
 import { HOUR_MS } from "../../../domain/time";
 import { createAppStoreSigner } from "../mocks/appStoreSigner";
 import { startMockAppStore } from "../mocks/mockAppStore";
-import { readEntitlement, REFUSED_RECEIPT, submitReceipt } from "../support/billingRequests";
+import {
+  readEntitlement,
+  readSubscriptionState,
+  REFUSED_RECEIPT,
+  submitReceipt,
+} from "../support/billingRequests";
 import { setUpServer } from "../support/fixtures";
 import { getOutcome } from "../support/httpClient";
 import { NEXT_PERIOD_END, PERIOD_END, TestClock, YESTERDAY } from "../support/TestClock";
@@ -38,15 +43,10 @@ describe("status mapping", () => {
     ["3", { status: 3, ...lapsed }, ["past_due", YESTERDAY, true]],
     ["5", { status: 5 }, ["cancelled", PERIOD_END, false]],
     ["2", { status: 2, ...lapsed }, ["expired", YESTERDAY, false]],
-  ])("maps status %s", async (_description, overrides, [status, currentPeriodEnd, willRenew]) => {
+  ])("maps status %s", async (_description, overrides, expectedState) => {
     const { learner } = await createSubscriber(overrides);
 
-    expect(await readEntitlement(learner)).toMatchObject({
-      plan: "yearly",
-      status,
-      currentPeriodEnd,
-      willRenew,
-    });
+    expect(await readSubscriptionState(learner)).toEqual(expectedState);
   });
 
   it("maps the monthly product", async () => {

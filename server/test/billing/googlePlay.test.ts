@@ -2,7 +2,12 @@ import { describe, expect, it } from "vitest";
 
 import { HOUR_MS } from "../../../domain/time";
 import { createTokenIssuer } from "../mocks/tokenIssuer";
-import { readEntitlement, REFUSED_RECEIPT, submitReceipt } from "../support/billingRequests";
+import {
+  readEntitlement,
+  readSubscriptionState,
+  REFUSED_RECEIPT,
+  submitReceipt,
+} from "../support/billingRequests";
 import { createBearerClient, getOutcome } from "../support/httpClient";
 import { NEXT_PERIOD_END, PERIOD_END, YESTERDAY } from "../support/TestClock";
 import { setUpGooglePlay } from "./googlePlayFixture";
@@ -39,15 +44,10 @@ describe("status mapping", () => {
     ["EXPIRED", { state: "EXPIRED", ...LAPSED }, ["expired", YESTERDAY, false]],
     ["PAUSED", { state: "PAUSED", ...LAPSED }, ["expired", YESTERDAY, false]],
     ["CANCELED after its expiry", { state: "CANCELED", ...LAPSED }, ["expired", YESTERDAY, false]],
-  ])("maps %s", async (_description, overrides, [status, currentPeriodEnd, willRenew]) => {
+  ])("maps %s", async (_description, overrides, expectedState) => {
     const { learner } = await createSubscriber(overrides);
 
-    expect(await readEntitlement(learner)).toMatchObject({
-      plan: "yearly",
-      status,
-      currentPeriodEnd,
-      willRenew,
-    });
+    expect(await readSubscriptionState(learner)).toEqual(expectedState);
   });
 });
 

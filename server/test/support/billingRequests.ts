@@ -11,3 +11,8 @@ export async function submitReceipt(client: HttpClient, receipt: object) {
   const outcome = getOutcome(await client.post("/entitlement", receipt));
   return { outcome, storedStatus: (await readEntitlement(client)).status };
 }
+
+export async function readSubscriptionState(client: HttpClient) {
+  const { status, currentPeriodEnd, willRenew } = await readEntitlement(client);
+  return [status, currentPeriodEnd, willRenew];
+}

@@ -1,6 +1,7 @@
 import pg from "pg";
 import { expect, onTestFinished } from "vitest";
 
+import { buildList } from "./syncBuilders";
 import type { TestServer } from "./testServer";
 
 const BLOCKED_BACKENDS = "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
@@ -20,13 +21,12 @@ export async function dumpDatabase(server: TestServer) {
   return dump;
 }
 
-/** Holds a user's row lock, which stops their next push just before it writes. */
-export async function blockWrites(server: TestServer, userId: string) {
+async function holdLock(server: TestServer, lockStatement: string) {
   const client = new pg.Client(server.databaseUrl);
   await client.connect();
   onTestFinished(() => client.end());
   await client.query("BEGIN");
-  await client.query("SELECT FROM users WHERE id = $1 FOR UPDATE", [userId]);
+  await client.query(lockStatement);
 
   return {
     waitUntilBlocked: (writeCount = 1) =>
@@ -34,7 +34,25 @@ export async function blockWrites(server: TestServer, userId: string) {
     /** Ends the write as a PostgreSQL shutdown does. */
     terminateBlockedWrite: () =>
       runQuery(server, `SELECT pg_terminate_backend(pid) FROM ${BLOCKED_BACKENDS}`),
-    deleteUser: () => client.query("DELETE FROM users WHERE id = $1", [userId]),
+    deleteUser: (userId: string) => client.query("DELETE FROM users WHERE id = $1", [userId]),
     release: () => client.query("COMMIT"),
   };
+}
+
+/** Holds a user's row lock, which stops their next push just before it writes. */
+export function blockWrites(server: TestServer, userId: string) {
+  return holdLock(server, `SELECT FROM users WHERE id = '${userId}' FOR UPDATE`);
+}
+
+/** Lets no sign-in commit until all of them are inside their transactions. */
+export async function runOverlappingSignIns<Result>(
+  server: TestServer,
+  count: number,
+  signIn: () => Promise<Result>,
+) {
+  const lock = await holdLock(server, "LOCK TABLE sessions");
+  const results = Promise.all(buildList(count, signIn));
+  await lock.waitUntilBlocked(count);
+  await lock.release();
+  return results;
 }
