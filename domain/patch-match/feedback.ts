@@ -2,6 +2,7 @@ import { gradePatch, isSteppedControl, type ControlGrade, type MatchGoal } from 
 import { getKnobWords } from "./knobWords";
 import type { NumberControl } from "../synth/controlDefinition";
 import { getControlDefinition } from "../synth/controls";
+import { isControlInactive } from "../synth/inactiveControls";
 import type {
   ControlId,
   FilterType,
@@ -108,14 +109,26 @@ function getAdvice(grade: ControlGrade, targetPatch: PatchParams): Advice {
   }
 }
 
+function isInactiveOnlyInAttempt(
+  controlId: ControlId,
+  attemptPatch: PatchParams,
+  targetPatch: PatchParams,
+): boolean {
+  return isControlInactive(attemptPatch, controlId) && !isControlInactive(targetPatch, controlId);
+}
+
 /** Describes the failing control with the largest gap. Returns null for a pass. */
 export function getFeedback(goal: MatchGoal, attemptPatch: PatchParams): MatchFeedback | null {
   const { controlGrades } = gradePatch(goal, attemptPatch);
   const furthestGrade = controlGrades.find(({ isMatch }) => !isMatch);
   if (!furthestGrade) return null;
 
+  const advice = getAdvice(furthestGrade, goal.targetPatch);
   return {
-    ...getAdvice(furthestGrade, goal.targetPatch),
+    ...advice,
+    detail: isInactiveOnlyInAttempt(furthestGrade.controlId, attemptPatch, goal.targetPatch)
+      ? "It does nothing in yours yet, so hear it in Compare."
+      : advice.detail,
     controlId: furthestGrade.controlId,
     matchCount: controlGrades.filter(({ isMatch }) => isMatch).length,
     gradedCount: controlGrades.length,

@@ -1,8 +1,8 @@
+import { isSignInaudible } from "./grading";
 import type { NumberControl } from "../synth/controlDefinition";
 import { getControlDefinition } from "../synth/controls";
 import type { ControlId, PatchParams } from "../synth/patchParams";
 import { isRouteId } from "../synth/routes";
-import { isSignInaudible } from "./grading";
 
 /** Each completes "Yours is ...". With `isMagnitude`, they describe the distance from zero, not the signed value. */
 type KnobWords = Pick<NumberControl, "tooHigh" | "tooLow"> & { isMagnitude: boolean };

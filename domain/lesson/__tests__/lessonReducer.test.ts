@@ -1,3 +1,5 @@
+import * as fc from "fast-check";
+
 import {
   buildAbChoiceStep,
   buildIdentifyStep,
@@ -5,7 +7,6 @@ import {
   buildNarrationStep,
   buildTryStep,
 } from "@/test/builders/steps";
-import * as fc from "fast-check";
 
 import { calculateLessonFraction, createLessonState, reduceLesson } from "../lessonReducer";
 

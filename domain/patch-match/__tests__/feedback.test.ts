@@ -87,3 +87,14 @@ it("says that a shallower negative route moves less", () => {
     "Envelope to pitch too high. Yours is moving the pitch less.",
   );
 });
+
+it.each([
+  ["osc2.wavetable", { osc2: { wavetable: "square", level: 0.5 } }],
+  ["lfo.rateHz", { lfo: { rateHz: 9 }, mod: [{ source: "lfo", dest: "pitch", amount: 0.1 }] }],
+  ["filtEnv.d", { filtEnv: { d: 3 }, filter: { envAmount: 0.5 } }],
+  ["ampEnv.d", { ampEnv: { d: 3, s: 0.2 } }],
+])("points to Compare when %s cannot be heard in the attempt", (controlId, target) => {
+  expect(getFeedbackText([controlId], target)).toMatch(
+    /It does nothing in yours yet, so hear it in Compare\.$/,
+  );
+});

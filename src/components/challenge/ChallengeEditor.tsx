@@ -1,5 +1,4 @@
-import { useEffect, useRef } from "react";
-import { View, type ScrollView } from "react-native";
+import { View } from "react-native";
 
 import { isPatchChallenge } from "@/domain/course/steps";
 import type { ControlId } from "@/domain/synth/patchParams";
@@ -17,6 +16,7 @@ import { ControlDescription } from "./ControlDescription";
 import { ControlPanel } from "./ControlPanel";
 import { FeedbackNotice, type TryResult } from "./FeedbackNotice";
 import { ListeningPanel } from "./ListeningPanel";
+import { useControlPages } from "./useControlPages";
 import { MATCH_SOUNDS, useMatchSounds, type Challenge } from "./useMatchSounds";
 
 type ChallengeEditorProps = {
@@ -42,8 +42,8 @@ export function ChallengeEditor({
   onHint,
 }: ChallengeEditorProps) {
   const { step, store, stepPlayback, overline } = challenge;
-  const scrollRef = useRef<ScrollView>(null);
   const isCompactScreen = useIsCompactScreen();
+  const paging = useControlPages(step.controls, lastTry);
   const sounds = useMatchSounds(challenge, {
     initialSound: hasHeardSounds ? "attempt" : "target",
     unheardSounds: hasHeardSounds ? [] : ["target", "attempt"],
@@ -52,12 +52,14 @@ export function ChallengeEditor({
   const isTargetUnheard = sounds.unheardSounds.includes("target");
   const hasHeardBoth = sounds.unheardSounds.length === 0;
 
-  // On a short phone, the feedback would otherwise cover the control that it names.
-  useEffect(() => {
-    if (!lastTry) return;
-    const frameId = requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
-    return () => cancelAnimationFrame(frameId);
-  }, [lastTry]);
+  const hasPlot = !(isCompactScreen && isPatchChallenge(step));
+
+  const plot =
+    sounds.selectedSound === "target" ? (
+      <ListeningPanel text="This is the target. No picture, only your ears." />
+    ) : (
+      <EditedPlot step={step} store={store} visibleControlIds={paging?.currentPage.controlIds} />
+    );
 
   const footer = (
     <StepFooter>
@@ -86,23 +88,24 @@ export function ChallengeEditor({
 
   return (
     <StepLayout
-      heading={<StepHeading step={step} overline={overline} caption={caption} />}
+      heading={
+        <StepHeading step={step} overline={overline} caption={caption} isDense={step.controls.length > 3} />
+      }
       stickyContent={
         <SoundSegments sounds={sounds} labeledSounds={MATCH_SOUNDS} isDisabled={isTargetUnheard} />
       }
       footer={footer}
-      scrollRef={scrollRef}
+      scrollTrigger={(lastTry?.tryNumber ?? 0) + Number(stepPlayback.isKeyboardOn)}
     >
-      {!isCompactScreen && (
-        <PlotSlot>
-          {sounds.selectedSound === "target" ? (
-            <ListeningPanel text="This is the target. No picture, only your ears." />
-          ) : (
-            <EditedPlot step={step} store={store} />
-          )}
-        </PlotSlot>
-      )}
-      <ControlPanel step={step} store={store} lastTry={lastTry} isDisabled={isTargetUnheard} />
+      {/* Above tabs, the plot has a fixed height, so that the tabs stay in place from page to page. */}
+      {hasPlot && (paging ? <View className="h-24">{plot}</View> : <PlotSlot>{plot}</PlotSlot>)}
+      <ControlPanel
+        step={step}
+        store={store}
+        paging={paging}
+        lastTry={lastTry}
+        isDisabled={isTargetUnheard}
+      />
       {hasControlDescriptions && <ControlDescription step={step} store={store} />}
       <TransportChips stepPlayback={stepPlayback} hasKeyboard={hasHeardBoth} />
     </StepLayout>

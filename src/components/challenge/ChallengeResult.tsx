@@ -14,9 +14,6 @@ import type { TryResult } from "./FeedbackNotice";
 import { MATCH_SOUNDS, useMatchSounds, type Challenge } from "./useMatchSounds";
 import { ValueTable } from "./ValueTable";
 
-/** More rows than this leave no room for a plot. */
-const MAX_ROWS_BESIDE_PLOT = 3;
-
 type ChallengeResultProps = {
   challenge: Challenge;
   lastTry: TryResult;
@@ -32,13 +29,13 @@ export function ChallengeResult({
   onContinue,
 }: ChallengeResultProps) {
   const { step, store, stepPlayback, overline } = challenge;
-  const isCompactScreen = useIsCompactScreen();
+  const maxRowsBesidePlot = useIsCompactScreen() ? 1 : 3;
   const sounds = useMatchSounds(challenge, { initialSound: "attempt", unheardSounds: [] });
 
   const attemptPatch = store.getState().patch;
   const changedIds = getCompareOrder(step, attemptPatch);
   const controlIds = step.controls.filter((controlId) => changedIds.includes(controlId));
-  const passTitle = tryNumber === 1 ? "Matched on the first try" : "That's a match";
+  const passTitle = tryNumber === 1 ? "A match, first try" : "That's a match";
 
   return (
     <StepLayout
@@ -54,7 +51,7 @@ export function ChallengeResult({
         />
       }
     >
-      {!isCompactScreen && controlIds.length <= MAX_ROWS_BESIDE_PLOT && (
+      {controlIds.length <= maxRowsBesidePlot && (
         <PlotSlot>
           <Plot
             kind={getStepPlotKind(step, controlIds[0])}

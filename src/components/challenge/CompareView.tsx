@@ -11,7 +11,6 @@ import { StepFooter, StepLayout } from "@/src/components/player/StepLayout";
 import { TransportChips } from "@/src/components/player/TransportChips";
 import { ControlGrid } from "@/src/components/synth/ControlGrid";
 import { Button } from "@/src/components/ui/Button";
-import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 
 import { ListeningPanel } from "./ListeningPanel";
 import { MATCH_SOUNDS, useMatchSounds, type Challenge, type MatchSound } from "./useMatchSounds";
@@ -40,7 +39,6 @@ export function CompareView({
 }: CompareViewProps) {
   const { step, store, stepPlayback } = challenge;
   const { name } = getControlDefinition(controlId);
-  const isCompactScreen = useIsCompactScreen();
   const sounds = useMatchSounds(challenge, {
     initialSound: "target",
     unheardSounds: ["target", "attempt"],
@@ -82,11 +80,9 @@ export function CompareView({
       stickyContent={<SoundSegments sounds={sounds} labeledSounds={MATCH_SOUNDS} />}
       footer={footer}
     >
-      {!isCompactScreen && (
-        <PlotSlot>
-          <ListeningPanel text={SOUND_DESCRIPTIONS[sounds.selectedSound]} />
-        </PlotSlot>
-      )}
+      <PlotSlot>
+        <ListeningPanel text={SOUND_DESCRIPTIONS[sounds.selectedSound]} />
+      </PlotSlot>
       <View className="grow justify-center">
         <ControlGrid store={store} controlIds={[controlId]} optionValues={step.choices} />
       </View>

@@ -1,41 +1,28 @@
-import { useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { ControlGrid } from "@/src/components/synth/ControlGrid";
+import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 
-import { createControlPages, MAX_CONTROLS_ON_A_PAGE, type ControlPage } from "./controlPages";
 import type { TryResult } from "./FeedbackNotice";
 import { FullMatrixNote } from "./FullMatrixNote";
 import { SectionTabs } from "./SectionTabs";
+import type { Paging } from "./useControlPages";
 import type { Challenge } from "./useMatchSounds";
 
 type ControlPanelProps = Pick<Challenge, "step" | "store"> & {
+  paging?: Paging;
   lastTry: TryResult | null;
   isDisabled: boolean;
 };
 
-/** Shows up to six controls together, and more in pages. A failed try turns to the page of the control that it names. */
-export function ControlPanel({ step, store, lastTry, isDisabled }: ControlPanelProps) {
-  const { tryNumber = 0, feedback, hint } = lastTry ?? {};
-  const [selection, setSelection] = useState<{ page: ControlPage; tryNumber: number } | null>(null);
-  const pages = useMemo(
-    () => (step.controls.length > MAX_CONTROLS_ON_A_PAGE ? createControlPages(step.controls) : []),
-    [step.controls],
-  );
-
-  const feedbackPage = pages.find(({ controlIds }) => feedback && controlIds.includes(feedback.controlId));
-  const currentPage = selection?.tryNumber === tryNumber ? selection.page : (feedbackPage ?? pages[0]);
+export function ControlPanel({ step, store, paging, lastTry, isDisabled }: ControlPanelProps) {
+  const isCompactScreen = useIsCompactScreen();
+  const { feedback, hint } = lastTry ?? {};
+  const controlIds = paging?.currentPage.controlIds ?? step.controls;
 
   return (
     <View className="grow gap-1">
-      {currentPage && (
-        <SectionTabs
-          pages={pages}
-          currentPage={currentPage}
-          markedPage={feedbackPage}
-          onChange={(page) => setSelection({ page, tryNumber })}
-        />
-      )}
+      {paging && <SectionTabs {...paging} />}
       <View
         role="group"
         aria-label="Controls"
@@ -44,14 +31,15 @@ export function ControlPanel({ step, store, lastTry, isDisabled }: ControlPanelP
       >
         <ControlGrid
           store={store}
-          controlIds={currentPage?.controlIds ?? step.controls}
+          controlIds={controlIds}
+          size={paging && isCompactScreen ? "tiny" : undefined}
           highlightedControlId={step.controls.length > 1 ? feedback?.controlId : undefined}
           hints={hint?.region && { [hint.controlId]: hint.region }}
           optionValues={step.choices}
           isDisabled={isDisabled}
         />
       </View>
-      {currentPage?.section === "mod" && <FullMatrixNote store={store} controlIds={currentPage.controlIds} />}
+      <FullMatrixNote store={store} controlIds={controlIds} />
     </View>
   );
 }

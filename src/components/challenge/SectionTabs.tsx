@@ -4,24 +4,16 @@ import { SECTION_LABELS } from "@/src/components/synth/sectionLabels";
 import { Segments } from "@/src/components/synth/Segments";
 import { UnderlineTabs } from "@/src/components/synth/UnderlineTabs";
 
-import type { ControlPage } from "./controlPages";
-
-type SectionTabsProps = {
-  pages: ControlPage[];
-  currentPage: ControlPage;
-  /** The page that holds the control named by the feedback. */
-  markedPage?: ControlPage;
-  onChange: (page: ControlPage) => void;
-};
+import type { Paging } from "./useControlPages";
 
 /** The synth's sections and, under a section that has several pages, its pages. */
-export function SectionTabs({ pages, currentPage, markedPage, onChange }: SectionTabsProps) {
+export function SectionTabs({ pages, currentPage, markedPage, selectPage }: Paging) {
   const sections = [...new Set(pages.map(({ section }) => section))];
   const sectionPages = pages.filter(({ section }) => section === currentPage.section);
 
   function selectSection(section: string) {
     const page = [markedPage, ...pages].find((candidate) => candidate?.section === section);
-    if (page) onChange(page);
+    if (page) selectPage(page);
   }
 
   return (
@@ -43,7 +35,7 @@ export function SectionTabs({ pages, currentPage, markedPage, onChange }: Sectio
           selectedPage={currentPage}
           markedPages={markedPage ? [markedPage] : []}
           markHint="Has the control that is furthest off"
-          onChange={onChange}
+          onChange={selectPage}
           className="border-b border-white/20"
         />
       )}

@@ -37,7 +37,7 @@ export function CheckpointCompletion({ actId, reward, preset }: SavedCheckpoint 
           <View className="flex-1">
             <Text variant="bodyBold">{preset.name}</Text>
             <Text variant="small" color={COLORS.secondaryText}>
-              Saved to My Patches, tagged Act {actId}
+              Saved to My Patches · Act {actId}
             </Text>
           </View>
         </Card>

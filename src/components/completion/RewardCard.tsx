@@ -27,7 +27,7 @@ function LevelUpPill({ level }: { level: number }) {
     <Entrance fromScale={1.7}>
       <View className="flex-row items-center gap-1.5 rounded-full bg-accent px-3 py-1">
         <Icon name="angles-up" size={12} />
-        <Text variant="smallBold">You reached level {level}</Text>
+        <Text variant="smallBold">Now level {level}</Text>
       </View>
     </Entrance>
   );

@@ -7,6 +7,7 @@ import { StepFooter, StepLayout } from "@/src/components/player/StepLayout";
 import { TransportChips } from "@/src/components/player/TransportChips";
 import type { StepPlayback } from "@/src/components/player/useStepPlayback";
 import { Button } from "@/src/components/ui/Button";
+import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 
 export type TutorialActions = {
   onContinue: () => void;
@@ -30,13 +31,16 @@ export function TutorialLayout({
   onSkip,
   children,
 }: TutorialLayoutProps) {
+  const isCompactScreen = useIsCompactScreen();
+  const skipLink = onSkip && (
+    <Button label="Skip to the questions" variant="lightLink" className="-my-1.5" onPress={onSkip} />
+  );
+
   const footer = (
     <StepFooter>
       <StepKeyboard stepPlayback={stepPlayback} />
       <Button label="Continue" variant="light" onPress={onContinue} />
-      {onSkip && (
-        <Button label="Skip to the questions" variant="lightLink" className="-my-1.5" onPress={onSkip} />
-      )}
+      {!isCompactScreen && skipLink}
     </StepFooter>
   );
 
@@ -44,9 +48,11 @@ export function TutorialLayout({
     <StepLayout
       heading={<StepHeading step={step} overline={overline} caption={step.narration} />}
       footer={footer}
+      scrollTrigger={stepPlayback.isKeyboardOn}
     >
       {children}
       <TransportChips stepPlayback={stepPlayback} hasKeyboard />
+      {isCompactScreen && skipLink}
     </StepLayout>
   );
 }

@@ -1,14 +1,12 @@
 import { findSpokenLength } from "@/domain/lesson/captions";
 import { usePalette } from "@/src/components/ui/palette";
-import { Text } from "@/src/components/ui/Text";
+import { Text, type TextVariant } from "@/src/components/ui/Text";
 import { COLORS } from "@/src/components/ui/tokens";
-import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 import { usePlaybackState } from "@/src/hooks/usePlayback";
 
 /** While narration plays, the sentences that it has not reached are dimmer. */
-export function Caption({ text }: { text: string }) {
+export function Caption({ text, variant }: { text: string; variant: TextVariant }) {
   const palette = usePalette();
-  const variant = useIsCompactScreen() ? "body" : "large";
   const spokenLength = usePlaybackState(({ cue, cueFraction }) =>
     cue ? findSpokenLength(text, cueFraction) : text.length,
   );

@@ -14,10 +14,11 @@ export function NarrationControls({ stepId }: { stepId: string }) {
   const { hasNarration, playNarration, stopNarration } = usePlayback();
   const isSpeaking = usePlaybackState(({ cue }) => cue !== null);
   const isMuted = useSetting("isNarrationMuted");
+  const isVolumeZero = useSetting("narrationVolume") === 0;
   const updateSettings = useUpdateSettings();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
-  if (isScreenReaderEnabled || !hasNarration(stepId)) return null;
+  if (isScreenReaderEnabled || isVolumeZero || !hasNarration(stepId)) return null;
 
   return (
     <View className="-mr-3 flex-row items-center">

@@ -1,4 +1,5 @@
 import { Segments } from "@/src/components/synth/Segments";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 
 import { getSoundIcon, isSoundPlaying } from "./soundStatus";
 import type { SoundSwitch } from "./useSoundSwitch";
@@ -18,6 +19,10 @@ export function SoundSegments<Sound>({ sounds, labeledSounds, isDisabled }: Soun
     icon: getSoundIcon(isSoundPlaying(sounds, sound)),
   }));
   const selectedLabel = entries.find(([, sound]) => sound === sounds.selectedSound)?.[0] ?? null;
+
+  const isSecondSoundNew =
+    selectedLabel !== options[0]?.label && sounds.unheardSounds.includes(sounds.selectedSound);
+  useAnnouncement(isSecondSoundNew ? `Now playing: ${selectedLabel}` : undefined);
 
   function selectLabel(label: string) {
     const sound = labeledSounds[label];

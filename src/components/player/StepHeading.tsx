@@ -15,9 +15,11 @@ type StepHeadingProps = {
   step: Pick<Step, "id" | "title">;
   overline: string;
   caption?: string;
+  /** Makes the caption smaller, to leave room for many controls. */
+  isDense?: boolean;
 };
 
-export function StepHeading({ step, overline, caption }: StepHeadingProps) {
+export function StepHeading({ step, overline, caption, isDense = false }: StepHeadingProps) {
   const palette = usePalette();
   const isCompactScreen = useIsCompactScreen();
   useAnnouncement(step.title);
@@ -34,7 +36,9 @@ export function StepHeading({ step, overline, caption }: StepHeadingProps) {
         <Text variant={isCompactScreen ? "heading" : "title"} role="heading" color={COLORS.white}>
           {step.title}
         </Text>
-        {caption !== undefined && <Caption text={caption} />}
+        {caption !== undefined && (
+          <Caption text={caption} variant={isCompactScreen || isDense ? "body" : "large"} />
+        )}
       </View>
     </Entrance>
   );

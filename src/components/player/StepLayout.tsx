@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { usePalette } from "@/src/components/ui/palette";
@@ -12,12 +12,20 @@ type StepLayoutProps = {
   children: ReactNode;
   /** A `StepFooter` or a `ResultPanel`. */
   footer: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  /** Each new truthy value scrolls to the end, so that a footer that has grown does not cover the controls. */
+  scrollTrigger?: number | boolean;
 };
 
-export function StepLayout({ heading, stickyContent, children, footer, scrollRef }: StepLayoutProps) {
+export function StepLayout({ heading, stickyContent, children, footer, scrollTrigger }: StepLayoutProps) {
   const palette = usePalette();
   const gapClass = useIsCompactScreen() ? "gap-3" : "gap-4";
+  const scrollRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (!scrollTrigger) return;
+    const frameId = requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frameId);
+  }, [scrollTrigger]);
 
   return (
     <>

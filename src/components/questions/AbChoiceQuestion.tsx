@@ -4,28 +4,46 @@ import { View } from "react-native";
 import type { AbChoiceStep } from "@/domain/course/steps";
 import { shuffleAbChoice } from "@/domain/lesson/abChoice";
 import { useSubmitAnswer, type AnswerProps } from "@/src/components/player/answers";
-import { ResultPanel } from "@/src/components/player/ResultPanel";
 import { isSoundPlaying } from "@/src/components/player/soundStatus";
-import { StepHeading } from "@/src/components/player/StepHeading";
-import { StepFooter, StepLayout } from "@/src/components/player/StepLayout";
 import { TransportChips } from "@/src/components/player/TransportChips";
-import { useSoundSwitch } from "@/src/components/player/useSoundSwitch";
+import { useSoundSwitch, type SoundSwitch } from "@/src/components/player/useSoundSwitch";
 import { useStepPlayback } from "@/src/components/player/useStepPlayback";
 import { Button } from "@/src/components/ui/Button";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 
+import { ChoiceLayout } from "./ChoiceLayout";
 import { LetterCard } from "./LetterCard";
 
 type Letter = AbChoiceStep["correct"];
 const LETTERS: readonly Letter[] = ["A", "B"];
 
+/** Leads through both sounds before it offers a choice. */
+function AnswerButton({ sounds, onChoose }: { sounds: SoundSwitch<Letter>; onChoose: () => void }) {
+  const { selectedSound, unheardSounds, selectSound } = sounds;
+  const [unheardLetter] = unheardSounds;
+  useAnnouncement(selectedSound === "B" && unheardSounds.includes("B") ? "Now playing: B" : undefined);
+
+  if (unheardSounds.includes(selectedSound)) {
+    return <Button label={`Listening to ${selectedSound}`} variant="shade" isDisabled onPress={onChoose} />;
+  }
+  if (unheardLetter) {
+    return (
+      <Button
+        label={`Now hear ${unheardLetter}`}
+        variant="shade"
+        onPress={() => selectSound(unheardLetter)}
+      />
+    );
+  }
+  return <Button label={`Choose ${selectedSound}`} variant="light" onPress={onChoose} />;
+}
+
 export function AbChoiceQuestion({
-  overline = "Listen",
-  note,
+  step: unshuffledStep,
   onAnswer,
-  onContinue,
-  ...props
+  ...layoutProps
 }: AnswerProps & { step: AbChoiceStep }) {
-  const [step] = useState(() => shuffleAbChoice(props.step, Math.random));
+  const [step] = useState(() => shuffleAbChoice(unshuffledStep, Math.random));
   const [answerLetter, setAnswerLetter] = useState<Letter | null>(null);
   const submitAnswer = useSubmitAnswer(onAnswer);
   const getPatch = (letter: Letter) => (letter === "A" ? step.patchA : step.patchB);
@@ -33,39 +51,19 @@ export function AbChoiceQuestion({
   const sounds = useSoundSwitch(stepPlayback, { initialSound: "A", unheardSounds: LETTERS, getPatch });
 
   const isAnswered = answerLetter !== null;
-  const isCorrect = answerLetter === step.correct;
-  const hasHeardBoth = sounds.unheardSounds.length === 0;
 
   function chooseSelectedSound() {
     setAnswerLetter(sounds.selectedSound);
     submitAnswer({ isCorrect: sounds.selectedSound === step.correct, tryNumber: 1 });
   }
 
-  const footer = isAnswered ? (
-    <ResultPanel
-      isCorrect={isCorrect}
-      title={isCorrect ? `Yes, it's ${step.correct}` : `It was ${step.correct}`}
-      explanation={step.explanation}
-      note={note}
-      onContinue={onContinue}
-    />
-  ) : (
-    <StepFooter>
-      <Button
-        label={hasHeardBoth ? `Choose ${sounds.selectedSound}` : "Listen to both"}
-        variant="light"
-        isDisabled={!hasHeardBoth}
-        onPress={chooseSelectedSound}
-      />
-    </StepFooter>
-  );
-
   return (
-    <StepLayout
-      heading={
-        <StepHeading step={step} overline={overline} caption={isAnswered ? undefined : step.narration} />
-      }
-      footer={footer}
+    <ChoiceLayout
+      step={step}
+      correctName={step.correct}
+      isCorrect={answerLetter && answerLetter === step.correct}
+      answerButton={<AnswerButton sounds={sounds} onChoose={chooseSelectedSound} />}
+      {...layoutProps}
     >
       <View className="grow justify-center">
         <View role="radiogroup" aria-label="Sounds" className="max-h-[340px] grow flex-row gap-3">
@@ -86,6 +84,6 @@ export function AbChoiceQuestion({
         </View>
       </View>
       <TransportChips stepPlayback={stepPlayback} />
-    </StepLayout>
+    </ChoiceLayout>
   );
 }

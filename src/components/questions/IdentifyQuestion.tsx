@@ -5,12 +5,9 @@ import type { IdentifyEffectStep, IdentifyOption } from "@/domain/course/steps";
 import { shuffleItems } from "@/domain/random";
 import { useSubmitAnswer, type AnswerProps } from "@/src/components/player/answers";
 import { PlotSlot } from "@/src/components/player/PlotSlot";
-import { ResultPanel } from "@/src/components/player/ResultPanel";
 import { SoundButton, SoundButtonGroup } from "@/src/components/player/SoundButton";
 import { SoundSegments } from "@/src/components/player/SoundSegments";
 import { getSoundIcon, isSoundPlaying } from "@/src/components/player/soundStatus";
-import { StepHeading } from "@/src/components/player/StepHeading";
-import { StepFooter, StepLayout } from "@/src/components/player/StepLayout";
 import { getStepPlotKind } from "@/src/components/player/stepPlot";
 import { TransportChips } from "@/src/components/player/TransportChips";
 import { useSoundSwitch } from "@/src/components/player/useSoundSwitch";
@@ -18,6 +15,7 @@ import { useStepPlayback } from "@/src/components/player/useStepPlayback";
 import { Plot } from "@/src/components/synth/plots/Plot";
 import { Button } from "@/src/components/ui/Button";
 
+import { ChoiceLayout } from "./ChoiceLayout";
 import { HiddenSoundCard } from "./HiddenSoundCard";
 
 function getCorrectOption({ id, options, correct }: IdentifyEffectStep): IdentifyOption {
@@ -45,13 +43,14 @@ function getVerdictProps(
 
 /** Plays a hidden sound, after its reference if it has one, and asks for its name. After the answer, every option can be heard. */
 export function IdentifyQuestion({
-  overline = "Listen",
-  note,
+  step: unshuffledStep,
   onAnswer,
-  onContinue,
-  ...props
+  ...layoutProps
 }: AnswerProps & { step: IdentifyEffectStep }) {
-  const [step] = useState(() => ({ ...props.step, options: shuffleItems(props.step.options, Math.random) }));
+  const [step] = useState(() => ({
+    ...unshuffledStep,
+    options: shuffleItems(unshuffledStep.options, Math.random),
+  }));
   const [reference] = useState(() => step.referencePatch && { patch: step.referencePatch });
   const [pickedOption, setPickedOption] = useState<IdentifyOption | null>(null);
   const [isAnswered, setIsAnswered] = useState(false);
@@ -96,36 +95,25 @@ export function IdentifyQuestion({
     );
   }
 
-  const footer = isAnswered ? (
-    <ResultPanel
-      isCorrect={isCorrect}
-      title={isCorrect ? `Yes, it's ${correctOption.label}` : `It was ${correctOption.label}`}
-      explanation={step.explanation}
-      note={note}
-      onContinue={onContinue}
-    />
-  ) : (
-    <StepFooter>
-      <Button
-        label={isHeard ? pickLabel : "Listen first"}
-        variant="light"
-        isDisabled={!isHeard || !pickedOption}
-        onPress={choosePickedOption}
-      />
-    </StepFooter>
-  );
-
   return (
-    <StepLayout
-      heading={
-        <StepHeading step={step} overline={overline} caption={isAnswered ? undefined : step.narration} />
+    <ChoiceLayout
+      step={step}
+      correctName={correctOption.label}
+      isCorrect={isAnswered ? isCorrect : null}
+      answerButton={
+        <Button
+          label={isHeard ? pickLabel : "Listen first"}
+          variant="light"
+          isDisabled={!isHeard || !pickedOption}
+          onPress={choosePickedOption}
+        />
       }
       stickyContent={
         reference && (
           <SoundSegments sounds={sounds} labeledSounds={{ Before: reference, After: correctOption }} />
         )
       }
-      footer={footer}
+      {...layoutProps}
     >
       <PlotSlot>
         {isAnswered ? (
@@ -142,6 +130,6 @@ export function IdentifyQuestion({
         <SoundButtonGroup label="Answers">{step.options.map(renderOption)}</SoundButtonGroup>
       </View>
       <TransportChips stepPlayback={stepPlayback} />
-    </StepLayout>
+    </ChoiceLayout>
   );
 }

@@ -11,7 +11,12 @@ export async function installAudioTap(page: Page) {
       constructor(context: BaseAudioContext, name: string, options?: AudioWorkletNodeOptions) {
         super(context, name, options);
         globalThis.synthAnalyser = new AnalyserNode(context, { fftSize: 16384, smoothingTimeConstant: 0 });
-        this.connect(globalThis.synthAnalyser);
+      }
+
+      // The app stops its output by disconnecting everything, so the analyser joins each new connection.
+      connect(destination) {
+        super.connect(globalThis.synthAnalyser!);
+        return super.connect(destination);
       }
     };
   });

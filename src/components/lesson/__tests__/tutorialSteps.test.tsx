@@ -71,6 +71,14 @@ describe("a try step", () => {
     expect(screen.getByRole("adjustable")).toHaveAccessibleName("Filter cutoff");
   });
 
+  it("offers only the waves that the lesson has taught", async () => {
+    await renderLesson([
+      buildTryStep({ controls: ["osc1.wavetable"], choices: { "osc1.wavetable": ["sine", "saw"] } }),
+    ]);
+
+    expect(screen.getByLabelText("Waveform")).toHaveTextContent("SineSaw");
+  });
+
   it("sends a knob's change to the engine", async () => {
     const { synthEngine } = await renderLesson([buildTryStep({ controls: ["sub.level"] })]);
 

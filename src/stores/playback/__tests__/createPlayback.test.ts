@@ -107,6 +107,17 @@ describe("transport", () => {
     expect(synthEngine.transportSeconds).toBe(1);
   });
 
+  it("fails instead of throwing when the backing track refuses to play", async () => {
+    const { actions, getTrack, getStatus } = await buildRunningPlayback();
+    jest.spyOn(getTrack("backing"), "play").mockImplementation(() => {
+      throw new Error("The audio session is interrupted");
+    });
+
+    actions.playSequence(buildSequence([0]));
+
+    expect(getStatus()).toBe("failed");
+  });
+
   it("keeps a muted backing track as the clock", async () => {
     const { setVolumes, synthEngine, getTrack } = await buildRunningPlayback();
 
