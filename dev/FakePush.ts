@@ -8,6 +8,8 @@ export const FAKE_PUSH_TOKEN = "fake-push-token";
 export class FakePush implements PushService {
   /** The learner's answer to the system's permission prompt. */
   promptAnswer: "granted" | "denied" = "granted";
+  /** The permission that the learner chooses in the system's Settings. */
+  settingsAnswer: "granted" | "denied" = "granted";
   token: string | null = FAKE_PUSH_TOKEN;
   /** The argument of every `scheduleDaily` call. */
   readonly scheduledTimes: string[] = [];
@@ -40,6 +42,10 @@ export class FakePush implements PushService {
   async requestPermission() {
     if (this.permission.get() === "undetermined") this.permission.set(this.promptAnswer);
     return this.permission.get();
+  }
+
+  async openSettings() {
+    this.permission.set(this.settingsAnswer);
   }
 
   async getToken() {

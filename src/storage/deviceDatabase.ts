@@ -26,6 +26,8 @@ const deviceDocumentsSchema = settingsSchema.extend({
   pendingSignIn: z.object({ email: z.string(), requestedAtMs: z.number() }).nullable().default(null),
   /** It belongs to the device's store account, so it outlives a sign-out. */
   storeEntitlement: entitlementSchema.default(NO_ENTITLEMENT),
+  /** The purchase whose receipt the server has accepted or refused. */
+  submittedPurchaseId: z.string().nullable().default(null),
 });
 
 export type StoredSession = z.output<typeof sessionSchema>;

@@ -9,7 +9,15 @@ import { createTimeState, type SessionUser, type StateStores } from "./stateStor
 
 export type StoreServices = Pick<
   Services,
-  "apiClient" | "appleAuth" | "clock" | "crashReporter" | "database" | "network" | "tokenStore"
+  | "apiClient"
+  | "appleAuth"
+  | "billing"
+  | "clock"
+  | "crashReporter"
+  | "database"
+  | "network"
+  | "push"
+  | "tokenStore"
 >;
 
 /** The user whose database is open. Each sign-in makes a new object, so identity detects a stale request. */

@@ -11,9 +11,11 @@ import {
   type ActionContext,
   type StoreServices,
 } from "./actionContext";
+import { createBillingActions } from "./billing/billingActions";
 import { createEntitlementActions } from "./entitlement/entitlementActions";
 import { createPresetActions } from "./presets/presetActions";
 import { createProgressActions } from "./progress/progressActions";
+import { createReminderActions } from "./reminder/reminderActions";
 import { loadSession } from "./session/loadSession";
 import { createSessionActions } from "./session/sessionActions";
 import { createStateStores } from "./stateStores";
@@ -71,6 +73,8 @@ export function createStores(services: StoreServices) {
     progressActions: createProgressActions(context),
     presetActions: createPresetActions(context),
     entitlementActions: createEntitlementActions(context),
+    billingActions: createBillingActions(context),
+    reminderActions: createReminderActions(context),
 
     /** Never rejects: the sync store holds the outcome. */
     syncNow: () => refreshAccount(context),

@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import { NO_ENTITLEMENT, type EntitlementSources } from "@/domain/access/entitlement";
 import { getLocalDate, type LocalDate } from "@/domain/time";
+import type { PushPermission } from "@/src/services/push/pushService";
 import { DEFAULT_SETTINGS, type DeviceDocuments, type Settings } from "@/src/storage/deviceDatabase";
 import type { QueueCounts } from "@/src/storage/syncQueue";
 
@@ -28,6 +29,11 @@ export type SyncState = QueueCounts & {
   lastSyncedAtMs: number | null;
 };
 
+export type ReceiptState = Pick<DeviceDocuments, "submittedPurchaseId">;
+
+/** `permission` is null until the system has answered. */
+export type NotificationState = { permission: PushPermission | null };
+
 export type TimeState = { nowMs: number; today: LocalDate };
 
 /** `message` tells the learner what was not saved. */
@@ -47,6 +53,8 @@ export function createStateStores(nowMs: number) {
       storeEntitlement: NO_ENTITLEMENT,
       serverEntitlement: NO_ENTITLEMENT,
     })),
+    receipt: createStore<ReceiptState>(() => ({ submittedPurchaseId: null })),
+    notifications: createStore<NotificationState>(() => ({ permission: null })),
     settings: createStore<Settings>(() => DEFAULT_SETTINGS),
     sync: createStore<SyncState>(() => ({
       pendingCount: 0,

@@ -1,7 +1,9 @@
 import type { AxiosAdapter } from "axios";
 
 import { FakeAppleAuth } from "@/dev/FakeAppleAuth";
+import { FakeBilling } from "@/dev/FakeBilling";
 import { FakeNetwork } from "@/dev/FakeNetwork";
+import { FakePush } from "@/dev/FakePush";
 import { FakeTokenStore } from "@/dev/FakeTokenStore";
 import type { Learner, SeededLearnerName } from "@/dev/seeded-learners/learners";
 import { seedLearner } from "@/dev/seeded-learners/seedLearner";
@@ -39,9 +41,11 @@ export class TestDevice {
   readonly crashReporter = new FakeCrashReporter();
   readonly database = new FakeDatabase();
   readonly network = new FakeNetwork();
+  readonly push = new FakePush();
   readonly tokenStore = new FakeTokenStore();
   readonly api: FakeApi;
   readonly apiClient: ApiClient;
+  readonly billing: FakeBilling;
   readonly clock: FakeClock;
   stores: Stores;
 
@@ -52,6 +56,7 @@ export class TestDevice {
   }: DeviceOptions = {}) {
     this.clock = clock;
     this.api = api;
+    this.billing = new FakeBilling({ clock, network: this.network });
     this.apiClient = createApiClient({ baseUrl: "", tokenStore: this.tokenStore, adapter });
     this.stores = createStores(this);
     createdDevices.push(this);

@@ -1,4 +1,4 @@
-export type ErrorContext = "sync" | "billing" | "storage" | "audio" | "render";
+export type ErrorContext = "sync" | "billing" | "reminder" | "storage" | "audio" | "render";
 
 export interface CrashReporter {
   setUserId(userId: string | null): void;

@@ -1,8 +1,8 @@
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { withTimeout } from "../withTimeout";
-import type { PushService } from "./pushService";
+import { REMINDER_TEXT, type PushService } from "./pushService";
 
 /** Names both the notification and its Android channel. Scheduling under the same id replaces the reminder. */
 const REMINDER_ID = "daily-reminder";
@@ -24,6 +24,8 @@ export const localPushService: PushService = {
     return granted ? "granted" : "denied";
   },
 
+  openSettings: () => Linking.openSettings(),
+
   async getToken() {
     try {
       const request = Notifications.getDevicePushTokenAsync();
@@ -41,11 +43,7 @@ export const localPushService: PushService = {
     await createReminderChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: REMINDER_ID,
-      content: {
-        title: "Today's Daily Patch is ready",
-        body: "One new sound, a couple of minutes. Can you build it by ear?",
-        sound: true,
-      },
+      content: { ...REMINDER_TEXT, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DAILY,
         channelId: REMINDER_ID,

@@ -8,9 +8,10 @@ async function restoreStoredSession(context: ActionContext): Promise<void> {
   const { services, stores } = context;
   context.deviceConnection = await openDeviceDatabase(services.database);
   const documents = await readDeviceDocuments(context.deviceConnection);
-  const { session, pendingSignIn, storeEntitlement, ...settings } = documents;
+  const { session, pendingSignIn, storeEntitlement, submittedPurchaseId, ...settings } = documents;
   stores.settings.setState(settings);
   stores.entitlements.setState({ storeEntitlement });
+  stores.receipt.setState({ submittedPurchaseId });
   stores.session.setState({ pendingSignIn });
   if (!session) return publishSession(context);
 

@@ -1,6 +1,7 @@
 import { getActiveUser, runWrite, waitForQueuedTasks, type ActionContext } from "../actionContext";
 import { removeActiveUser } from "./activeUser";
 import { runAuthorized } from "./runAuthorized";
+import { resetReceiptSubmission } from "../billing/receiptSubmission";
 
 /** `unsynced`: nothing happened, because `unsyncedCount` changes exist only on this device. */
 export type SignOutResult = { outcome: "signedOut" } | { outcome: "unsynced"; unsyncedCount: number };
@@ -35,6 +36,8 @@ export function createSignOutActions(context: ActionContext) {
     /** Rejects with an `ApiError`, and deletes nothing, when the server does not confirm. */
     async deleteAccount() {
       await runAuthorized(context, getActiveUser(context), () => services.apiClient.deleteAccount());
+      // The store subscription now belongs to no account, so the next one to sign in gets it.
+      await resetReceiptSubmission(context);
       return removeUser();
     },
 
