@@ -1,5 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
 
+import { AchievementCelebration } from "@/src/components/achievements/AchievementCelebration";
 import { DailyScreen } from "@/src/components/daily/DailyScreen";
 import { FreePlayScreen } from "@/src/components/free-play/FreePlayScreen";
 import { PathScreen } from "@/src/components/path/PathScreen";
@@ -15,9 +17,23 @@ function renderTabBar(props: BottomTabBarProps) {
   return <TabBar {...props} />;
 }
 
+/** A sheet would interrupt a learner at the keyboard, so Free Play leaves new achievements for the next tab. */
+function renderTabLayout({ route, children }: { route: { name: string }; children: ReactNode }) {
+  return (
+    <>
+      {children}
+      {route.name !== "FreePlay" && <AchievementCelebration />}
+    </>
+  );
+}
+
 export function TabNavigator() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={renderTabBar}
+      screenLayout={renderTabLayout}
+    >
       <Tab.Screen name="Path" component={PathScreen} />
       <Tab.Screen name="Daily" component={DailyScreen} />
       <Tab.Screen name="FreePlay" component={FreePlayScreen} />

@@ -5,6 +5,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { useOpenSheetRegistration } from "./openSheets";
 import { PaletteContext, usePalette } from "./palette";
 import { Text } from "./Text";
 import { BRAND_PALETTE, COLORS, CONTENT_MAX_WIDTH, DARK_PALETTE, MOTION_MS, SCREEN_PADDING } from "./tokens";
@@ -29,6 +30,7 @@ export function Sheet({ title, message, illustration, onClose, children }: Sheet
   const insets = useSafeAreaInsets();
   const screenPalette = usePalette();
   const offsetY = useSharedValue(SLIDE_DISTANCE);
+  useOpenSheetRegistration();
 
   useEffect(() => {
     offsetY.set(withTiming(0, { duration: MOTION_MS.normal, easing: Easing.out(Easing.cubic) }));

@@ -1,0 +1,7 @@
+import { writeFileSync } from "node:fs";
+
+import { collectLicenses, LICENSES_PATH } from "./collectLicenses";
+
+const licenses = collectLicenses();
+writeFileSync(LICENSES_PATH, `${JSON.stringify(licenses, null, 2)}\n`);
+console.log(`Wrote ${licenses.packages.length} packages to ${LICENSES_PATH}`);
