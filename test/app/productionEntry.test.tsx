@@ -53,6 +53,10 @@ function installNativeModules() {
   installNativeModule("ExpoNetwork", { getNetworkStateAsync: async () => ({ isConnected: true }) });
   installNativeModule("ExpoNotificationChannelManager", {});
   installNativeModule("ExpoNotificationChannelGroupManager", {});
+  installNativeModule("ExpoNotificationsEmitter", { getLastNotificationResponse: () => null });
+  installNativeModule("ExpoNotificationPermissionsModule", {
+    getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+  });
   installNativeModule("AudioSession", {
     activate: async () => {},
     deactivate: async () => {},

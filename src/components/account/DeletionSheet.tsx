@@ -47,7 +47,7 @@ export function DeletionSheet({ isGuest, onClose }: { isGuest: boolean; onClose:
     >
       <View className="rounded-2xl bg-background px-4 pt-3">
         <Text variant="small" className="text-center">
-          A Pro subscription continues until you cancel it in the store.
+          If you have Pro, your subscription continues until you cancel it in the store.
         </Text>
         <Button label="Manage subscription" variant="link" onPress={openManagementPage} />
       </View>

@@ -41,7 +41,7 @@ export function AchievementTile({ achievement, onPress }: AchievementTileProps) 
     <Touchable
       label={isUnlocked ? `${title}, unlocked` : `${title}, ${current} of ${target}`}
       onPress={() => onPress()}
-      className="w-1/4 items-center gap-1 py-1.5"
+      className="w-1/4 items-center gap-1 px-1 py-1.5"
     >
       <View>
         <AchievementBadge code={code} isUnlocked={isUnlocked} size={BADGE_SIZE} />

@@ -33,7 +33,7 @@ const SECTIONS: LegalSection[] = [
     icon: "credit-card",
     title: "Purchases",
     paragraphs: [
-      "Apple or Google takes your payment. We never see your card. If you have an account, we check your receipt with the store and keep the subscription's ID, plan, status, end date and whether it renews.",
+      "Apple or Google takes your payment. We never see your card. If you have an account, we check your receipt with the store and keep the subscription's ID or purchase token, plan, status, end date and whether it renews.",
     ],
   },
   {

@@ -56,14 +56,14 @@ function SoundCheck({ onFinish }: { onFinish: () => void }) {
   return (
     <Screen isFullBleed header={<OnboardingHeader stepNumber={3} isFullBleed />} footer={footer}>
       <PageHeading title="Sound check" color={COLORS.white}>
-        Meet your synth, and set a comfortable volume. Every lesson works on headphones or the speaker.
+        Meet your synth, and set a comfortable volume. Headphones help, but the speaker works too.
       </PageHeading>
       <PlaybackNotice />
       <View className="grow justify-center gap-3">
         <Plot
           kind={isPlaying ? "scope" : "wave"}
           patch={TEST_TONE_PATCH}
-          height={isCompactScreen ? 150 : 320}
+          height={isCompactScreen ? 150 : 260}
         />
         <View className="min-h-11 items-center">
           {isPlaying && <Chip text="Stop" icon="stop" onPress={() => playback.stopSequence()} />}

@@ -28,7 +28,7 @@ const BARS: { heightPercent: number; drawing: Drawing }[] = [
 /** The seven acts as the bars of a level meter. It takes the free height of its column, up to a limit. */
 export function ActBars() {
   return (
-    <View className="max-h-52 min-h-14 grow">
+    <View className="max-h-64 min-h-14 grow">
       <View className="absolute inset-0 flex-row items-center gap-1.5">
         {BARS.map(({ heightPercent, drawing }, actIndex) => (
           <Entrance

@@ -51,8 +51,8 @@ export function SubscriptionRow() {
       />
       {isSheetOpen && (
         <Sheet
-          title="Earshape Pro"
-          message={`${summary}. ${detail}`}
+          title={summary}
+          message={detail}
           illustration={<IconCircle icon="crown" size={56} />}
           onClose={() => setIsSheetOpen(false)}
         >

@@ -5,17 +5,19 @@ import { IconButton } from "@/src/components/ui/IconButton";
 import { Slider } from "@/src/components/ui/Slider";
 import { Text } from "@/src/components/ui/Text";
 import { BRAND_PALETTE, COLORS } from "@/src/components/ui/tokens";
+import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 
 import { convertMinutesToTime, convertTimeToMinutes, formatReminderTime } from "./reminderTime";
 
 const STEP_MINUTES = 15;
 const DAY_MINUTES = 24 * 60;
 /** One for every six hours, from midnight to midnight. */
-const SCALE_ICONS: IconName[] = ["moon", "mug-hot", "sun", "couch", "bed"];
+const SCALE_ICONS: IconName[] = ["moon", "mug-hot", "cloud-sun", "couch", "bed"];
 const STEP_BUTTON_PROPS = { iconSize: 16, color: BRAND_PALETTE.base, backgroundColor: BRAND_PALETTE.tint };
 
 /** `time` is a local "HH:mm". */
 export function TimePicker({ time, onChange }: { time: string; onChange: (time: string) => void }) {
+  const isCompactScreen = useIsCompactScreen();
   const minuteOfDay = convertTimeToMinutes(time);
   const timeText = formatReminderTime(time);
 
@@ -32,7 +34,13 @@ export function TimePicker({ time, onChange }: { time: string; onChange: (time: 
           onPress={() => changeMinuteOfDay(minuteOfDay - STEP_MINUTES)}
           {...STEP_BUTTON_PROPS}
         />
-        <Text variant="display" isTabular numberOfLines={1} adjustsFontSizeToFit className="shrink">
+        <Text
+          variant={isCompactScreen ? "title" : "display"}
+          isTabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="shrink"
+        >
           {timeText}
         </Text>
         <IconButton

@@ -6,6 +6,8 @@ import { Text } from "@/src/components/ui/Text";
 import { COLORS } from "@/src/components/ui/tokens";
 
 const ROW_STYLE = { gap: 6 };
+/** The text input lies over the cells, which draw its digits. */
+const INPUT_STYLE = { color: "transparent" };
 
 /** Digits that are typed or pasted after a complete code start a new one. */
 function extractCode(text: string, previousCode: string): string {
@@ -47,6 +49,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps) {
       autoComplete="one-time-code"
       autoFocus
       rootStyle={ROW_STYLE}
+      textInputStyle={INPUT_STYLE}
       renderCell={renderCell}
     />
   );

@@ -4,7 +4,6 @@ import { NO_ENTITLEMENT } from "@/domain/access/entitlement";
 import { isReportableError } from "@/src/services/api/apiError";
 import {
   BillingError,
-  type BillingErrorCode,
   type Plan,
   type PlanId,
   type PurchaseResult,
