@@ -22,6 +22,8 @@ export type OfflineSynth = SynthEngine & {
   render(seconds: number): StereoAudio;
   /** Renders one callback and discards its audio. */
   skipFrames(frameCount: number): void;
+  /** Lets time pass without rendering, as it does while the output is stopped. */
+  advanceClock(seconds: number): void;
   setSampleRate(sampleRateHz: number): void;
   getIdleSeconds(): number;
   /** Frees the engine's memory, about 1 MB. */
@@ -90,6 +92,9 @@ export function createOfflineSynth(options: OfflineSynthOptions = {}): OfflineSy
     ...synthEngine,
     render,
     skipFrames: renderCallback,
+    advanceClock(seconds) {
+      clockSeconds += seconds;
+    },
     setSampleRate,
     getIdleSeconds: () => core.getIdleSeconds(engine),
     dispose: () => core.destroyEngine(engine),

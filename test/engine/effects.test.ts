@@ -119,7 +119,7 @@ describe("delay", () => {
     [0.3, 16000],
     [1, 48000],
     [1, 96000],
-  ])("echoes within 5%% of %d s at a sample rate of %d Hz", (timeSeconds, sampleRateHz) => {
+  ])("echoes within 5 percent of %d s at a sample rate of %d Hz", (timeSeconds, sampleRateHz) => {
     const [noteFrame, echoFrame] = listOnsetFrames(renderEchoes({ timeSeconds }, sampleRateHz));
 
     expect(calculateErrorPercent((echoFrame - noteFrame) / sampleRateHz, timeSeconds)).toBeLessThan(5);

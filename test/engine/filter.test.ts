@@ -32,7 +32,7 @@ it.each([
   [20000, 44100],
   [5000, 16000],
   [5000, 96000],
-])("puts a cutoff of %d Hz within 5%% at a sample rate of %d Hz", (cutoffHz, sampleRateHz) => {
+])("puts a cutoff of %d Hz within 5 percent at a sample rate of %d Hz", (cutoffHz, sampleRateHz) => {
   expect(calculateErrorPercent(measureCutoffHz(cutoffHz, sampleRateHz), cutoffHz)).toBeLessThan(5);
 });
 

@@ -31,7 +31,7 @@ function measureVibratoRateHz(audio): number {
 }
 
 describe("LFO", () => {
-  it.each([0.05, 0.7, 6, 20])("runs within 5%% of %d Hz", (rateHz) => {
+  it.each([0.05, 0.7, 6, 20])("runs within 5 percent of %d Hz", (rateHz) => {
     const audio = renderNote(
       { ...VIBRATO, lfo: { shape: "square", rateHz } },
       { noteNumber: A6, seconds: 1 + 2.2 / rateHz },

@@ -153,6 +153,33 @@ it("keeps a held note in tune across a change of sample rate", () => {
   expect(measureStrongestHz(analyzeSpectrum(audio))).toBeCloseTo(220, 1);
 });
 
+describe("after the output was stopped for a second", () => {
+  const LONG_TAILS = { ampEnv: { r: 10 }, fx: { reverb: { on: true } } };
+  const stopForOneSecond = (synth) => synth.advanceClock(1);
+
+  it("plays no release or effect tail from before the stop", () => {
+    const audio = renderSteps(LONG_TAILS, [
+      press(A3),
+      0.5,
+      (synth) => synth.stopAllNotes(),
+      stopForOneSecond,
+      0.5,
+    ]);
+
+    expect(measureStereoPeak(sliceAudio(audio, 0.5))).toBe(0);
+  });
+
+  it("plays a note that is still held", () => {
+    expect(measureLevelDb(renderSteps({}, [press(A3), 0.5, stopForOneSecond, 0.5]), 0.6)).toBeCloseTo(-22, 0);
+  });
+
+  it("plays a note that was tapped during the stop", () => {
+    const audio = renderSteps({}, [0.5, press(69), release(69), stopForOneSecond, 0.1]);
+
+    expect(measureLevelDb(audio, 0.51, 0.55)).toBeCloseTo(-22, 0);
+  });
+});
+
 describe("idle time", () => {
   const PLAY_NOTE = [press(A3), 0.1, release(A3)];
 
