@@ -106,7 +106,13 @@ export function ChallengeEditor({
         lastTry={lastTry}
         isDisabled={isTargetUnheard}
       />
-      {hasControlDescriptions && <ControlDescription step={step} store={store} />}
+      {hasControlDescriptions && (
+        <ControlDescription
+          key={lastTry?.tryNumber}
+          store={store}
+          initialControlId={lastTry?.feedback?.controlId ?? step.controls[0]}
+        />
+      )}
       <TransportChips stepPlayback={stepPlayback} hasKeyboard={hasHeardBoth} />
     </StepLayout>
   );

@@ -65,6 +65,17 @@ describe("the Daily Patch", () => {
     expect(screen.getByRole("img", { name: "Tuesday, open today" })).toBeOnTheScreen();
   });
 
+  it("explains the control that the feedback names", async () => {
+    const driver = createLessonDriver(await renderDailyTab());
+    const [firstControlId, secondControlId] = DAILY_PATCH.step.controls;
+    await openDailyPatch();
+    await driver.matchControls(DAILY_PATCH.step, [firstControlId]);
+
+    await pressButton("Check");
+
+    expect(screen.getByText(`${getControlDefinition(secondControlId).name}:`)).toBeOnTheScreen();
+  });
+
   it("remembers a failed try after the learner leaves", async () => {
     const services = await renderDailyTab();
     await openDailyPatch();
