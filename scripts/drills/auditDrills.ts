@@ -1,14 +1,13 @@
 import { DIFFICULTIES, STARTING_DIFFICULTY } from "@/domain/drills/staircase";
-import { DRILL_SKILLS, getDrillSkill } from "@/src/data/drills/skills";
 
 import { findNarrowest } from "../audit/check";
 import { runCommand } from "../content/runCommand";
 import { auditSample, EVERY_DIFFICULTY_RULES, listFailures } from "./auditSample";
+import { selectSkills } from "./selectSkills";
 
 // Audits every seeded question at every difficulty. The arguments are skill ids, and the default is every skill.
 runCommand(async () => {
-  const skillIds = process.argv.slice(2);
-  for (const skill of skillIds.length > 0 ? skillIds.map(getDrillSkill) : DRILL_SKILLS) {
+  for (const skill of selectSkills(process.argv.slice(2))) {
     const checks = [
       ...auditSample(skill, ["audibility"], () => STARTING_DIFFICULTY),
       ...DIFFICULTIES.flatMap((difficulty) => auditSample(skill, EVERY_DIFFICULTY_RULES, () => difficulty)),

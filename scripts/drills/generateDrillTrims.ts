@@ -1,15 +1,18 @@
 import { createDrillPatch, getTrimKey, listAxes, listVariants } from "@/src/data/drills/drillAxes";
 import { createDrillSequence } from "@/src/data/drills/drillSequences";
-import { DRILL_SKILLS } from "@/src/data/drills/skills";
 
 import { roundTo, writeJsonFile } from "../content/generatedFiles";
+import { readJsonFile } from "../content/readContent";
 import { sampleCurve } from "../trims/sampleCurve";
 import { findTrimGainDb } from "../trims/trimGain";
+import { selectSkills } from "./selectSkills";
 
 const OUTPUT_PATH = "content/generated/drillTrims.json";
 
-const gainCurves: Record<string, number[]> = {};
-for (const skill of DRILL_SKILLS) {
+// The arguments are skill ids. With any, the curves of the other skills are kept.
+const skillIds = process.argv.slice(2);
+const gainCurves = (skillIds.length > 0 ? readJsonFile(OUTPUT_PATH) : {}) as Record<string, number[]>;
+for (const skill of selectSkills(skillIds)) {
   for (const variant of listVariants(skill)) {
     const keyShift = variant.trimKeyShift;
     const sequence = createDrillSequence(variant.pattern, skill.rootNote + keyShift);

@@ -16,6 +16,7 @@ import { DifficultyChart } from "./DifficultyChart";
 import { getSkillDrawing } from "./skillDrawings";
 import { getThresholdTrend, type ThresholdTrend } from "./thresholdTrend";
 
+const MIN_PROMISING_CORRECT_COUNT = 7;
 const TREND_TEXTS: Record<ThresholdTrend, string> = {
   finer: "That's finer than last time.",
   steady: "That's close to last time.",
@@ -31,12 +32,21 @@ type DrillResultProps = {
   onRestart: () => void;
 };
 
-function describeEstimate({ skill, round: { threshold }, previousThreshold }: DrillResultProps) {
+function describeEstimate({
+  skill,
+  round: { threshold, correctCount },
+  previousThreshold,
+}: DrillResultProps) {
   if (threshold === null) {
-    return {
-      headline: "No measurement yet",
-      detail: "It takes a few more right answers to rule out luck. These ten count toward it.",
-    };
+    return correctCount >= MIN_PROMISING_CORRECT_COUNT
+      ? {
+          headline: "Closing in on your limit",
+          detail: "These answers carry over. Another round usually finds it.",
+        }
+      : {
+          headline: "No measurement yet",
+          detail: "These answers could still be luck. Headphones and a quiet room help.",
+        };
   }
   const headline = describeThreshold(skill, threshold);
   if (threshold <= skill.range.hardest) return { headline, detail: "That's as fine as this drill goes." };
@@ -48,7 +58,7 @@ function describeEstimate({ skill, round: { threshold }, previousThreshold }: Dr
 function describeScore({ round, heartCount }: DrillResultProps): string {
   if (heartCount > 0) return `You won ${formatCount(heartCount, "heart")} back.`;
   if (round.correctCount === round.questionCount) return "Nothing got past you.";
-  return "A drill looks for your limit, so misses are part of it.";
+  return "Misses are how a drill finds your limit.";
 }
 
 export function DrillResult(props: DrillResultProps) {

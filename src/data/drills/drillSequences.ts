@@ -22,11 +22,11 @@ export const PATTERNS = {
     [[0, 1.6, 4], [2, 1.5, 0]],
     [[0, 1.6, 0], [2, 1.5, 5]],
   ],
-  /** Two notes that are held while they die away. */
+  /** Notes that are held while they die away. With fewer, the loudness gate makes the gain curves jump. */
   plucks: [
-    [[0, 1.7, 0], [2, 1.6, 0]],
-    [[0, 1.7, 7], [2, 1.6, 3]],
-    [[0, 1.7, 0], [2, 1.6, 5]],
+    [[0, 1.2, 0], [1.25, 1.2, 0], [2.5, 1.2, 0]],
+    [[0, 0.95, 7], [1, 1.2, 5], [2.25, 1.4, 3]],
+    [[0, 1.2, 0], [1.25, 0.95, 5], [2.25, 1.4, 2]],
   ],
   /** Short notes, then room for a release. */
   stabs: [
