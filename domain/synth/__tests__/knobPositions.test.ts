@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { CONTROL_IDS, getControlDefinition, setControlValue } from "../controls";
 import { getKnobOrigin, getKnobPosition, getKnobStepCount, getKnobValue } from "../knobPositions";

@@ -3,9 +3,9 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { useFreePlayEditor, useOpenPreset } from "@/src/hooks/useFreePlayEditor";
-import { selectIsEdited } from "@/src/stores/free-play/freePlayEditor";
+import { selectIsEdited, type EditorState } from "@/src/stores/free-play/freePlayEditor";
 
-import { CONTROL_MAX_FONT_SCALE } from "../synth/ControlLabel";
+import { useMaxLabelScale } from "../synth/useMaxLabelScale";
 import { Chip } from "../ui/Chip";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
@@ -13,21 +13,21 @@ import { Text } from "../ui/Text";
 import { COLORS } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 
-function getStatusText(isEdited: boolean, isPreset: boolean): string {
-  if (isEdited) return "Edited";
-  return isPreset ? "Saved" : "Tap for more sounds";
+function getStatusText(editorState: EditorState, isPresetStored: boolean): string {
+  if (selectIsEdited(editorState)) return "Edited";
+  if (editorState.draft.presetId === null) return "Tap for more sounds";
+  return isPresetStored ? "Saved" : "Not saved";
 }
 
 type FreePlayHeaderProps = { onSave: () => void; onOpenMenu: () => void };
 
 export function FreePlayHeader({ onSave, onOpenMenu }: FreePlayHeaderProps) {
   const navigation = useNavigation();
-  const { store } = useFreePlayEditor();
+  const maxLabelScale = useMaxLabelScale();
+  const editorState = useStore(useFreePlayEditor().store);
   const openPreset = useOpenPreset();
-  const isEdited = useStore(store, selectIsEdited);
-  const draftName = useStore(store, ({ draft }) => draft.name);
-  const name = openPreset?.name ?? draftName;
-  const statusText = getStatusText(isEdited, openPreset !== undefined);
+  const name = openPreset?.name ?? editorState.draft.name;
+  const statusText = getStatusText(editorState, openPreset !== undefined);
 
   return (
     <View className="flex-row items-center gap-2">
@@ -41,18 +41,18 @@ export function FreePlayHeader({ onSave, onOpenMenu }: FreePlayHeaderProps) {
             variant="heading"
             color={COLORS.white}
             numberOfLines={1}
-            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxLabelScale}
             className="shrink"
           >
             {name}
           </Text>
           <Icon name="chevron-down" size={13} color={COLORS.white} />
         </View>
-        <Text variant="small" color={COLORS.darkSecondaryText} maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+        <Text variant="small" color={COLORS.darkSecondaryText} maxFontSizeMultiplier={maxLabelScale}>
           {statusText}
         </Text>
       </Touchable>
-      <Chip text="Save" isHighlighted={isEdited} onPress={() => onSave()} />
+      <Chip text="Save" isHighlighted={selectIsEdited(editorState)} onPress={() => onSave()} />
       <IconButton
         icon="ellipsis"
         iconSize={16}

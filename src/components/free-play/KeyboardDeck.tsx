@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, type ComponentProps } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
@@ -18,7 +18,10 @@ const OCTAVES = { min: 1, initial: 3, max: 6 };
 /** A narrower toolbar drops the riff's icon and the octave's name, which the lowest key also shows. */
 const FULL_TOOLBAR_WIDTH = 356;
 const PILL_CLASSES = "flex-row items-center rounded-full bg-darkPanel";
-const PILL_BUTTON_PROPS = { iconSize: 14, color: COLORS.white };
+
+function PillButton(props: ComponentProps<typeof IconButton>) {
+  return <IconButton iconSize={14} color={COLORS.white} {...props} />;
+}
 
 function RiffButton({ hasIcon }: { hasIcon: boolean }) {
   const editor = useFreePlayEditor();
@@ -51,20 +54,8 @@ function HistoryButtons() {
 
   return (
     <View className={`ml-auto ${PILL_CLASSES}`}>
-      <IconButton
-        icon="rotate-left"
-        label="Undo edit"
-        isDisabled={!canUndo}
-        onPress={undoEdit}
-        {...PILL_BUTTON_PROPS}
-      />
-      <IconButton
-        icon="rotate-right"
-        label="Redo edit"
-        isDisabled={!canRedo}
-        onPress={redoEdit}
-        {...PILL_BUTTON_PROPS}
-      />
+      <PillButton icon="rotate-left" label="Undo edit" isDisabled={!canUndo} onPress={undoEdit} />
+      <PillButton icon="rotate-right" label="Redo edit" isDisabled={!canRedo} onPress={redoEdit} />
     </View>
   );
 }
@@ -92,24 +83,22 @@ export function KeyboardDeck() {
         />
         <HistoryButtons />
         <View className={PILL_CLASSES}>
-          <IconButton
+          <PillButton
             icon="minus"
             label="Octave down"
             isDisabled={octave === OCTAVES.min}
             onPress={() => setOctave(octave - 1)}
-            {...PILL_BUTTON_PROPS}
           />
           {isFullToolbar && (
             <Text variant="smallBold" color={COLORS.white} isTabular>
               C{octave}
             </Text>
           )}
-          <IconButton
+          <PillButton
             icon="plus"
             label="Octave up"
             isDisabled={octave === OCTAVES.max}
             onPress={() => setOctave(octave + 1)}
-            {...PILL_BUTTON_PROPS}
           />
         </View>
       </View>

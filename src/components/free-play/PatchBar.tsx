@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useFreePlayEditor, useOpenPreset } from "@/src/hooks/useFreePlayEditor";
+import { useLayoutSize } from "@/src/hooks/useLayoutSize";
 import { INIT_SOUND, selectIsEdited } from "@/src/stores/free-play/freePlayEditor";
 
 import { FreePlayHeader } from "./FreePlayHeader";
@@ -12,9 +13,12 @@ import { useOpenFlow } from "./presets/useOpenFlow";
 import { usePresetMenu } from "./presets/usePresetMenu";
 import { useSaveFlow } from "./presets/useSaveFlow";
 import { useSheetFlow } from "./presets/useSheetFlow";
+import { useFreePlayLayout } from "./useFreePlayLayout";
 
 /** The header with its sheets. Messages float below it, so that they never move a key under a finger. */
 export function PatchBar() {
+  const { gap } = useFreePlayLayout();
+  const [headerSize, updateHeaderSize] = useLayoutSize();
   const editor = useFreePlayEditor();
   const openPreset = useOpenPreset();
   const sheetFlow = useSheetFlow();
@@ -58,25 +62,19 @@ export function PatchBar() {
   }
 
   return (
-    <View className="z-10">
-      <FreePlayHeader onSave={handleSave} onOpenMenu={openMenu} />
-      <View style={styles.messages}>
+    <>
+      <View onLayout={updateHeaderSize}>
+        <FreePlayHeader onSave={handleSave} onOpenMenu={openMenu} />
+      </View>
+      <View style={[styles.messages, { top: headerSize.height + 2 * gap }]}>
         <PlaybackNotice />
-        {snackbar}
+        {snackbar && <View className="rounded-[18px] bg-darkSecondaryText p-0.5">{snackbar}</View>}
       </View>
       {sheetFlow.sheet}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  messages: {
-    position: "absolute",
-    top: "100%",
-    left: 0,
-    right: 0,
-    gap: 8,
-    paddingTop: 6,
-    pointerEvents: "box-none",
-  },
+  messages: { position: "absolute", left: 0, right: 0, zIndex: 1, gap: 8, pointerEvents: "box-none" },
 });

@@ -38,13 +38,13 @@ export function FactoryList({ query, preview, onOpen }: FactoryListProps) {
           </Text>
         )}
         <SoundRow
-          sound={preset}
+          {...preset}
+          soundId={preset.id}
           subtitle={preset.description}
           palette={palette}
-          previewStatus={preview.getStatus(preset.id)}
+          preview={preview}
           isFirst={isFirst}
           isLast={matches[index + 1]?.category !== preset.category}
-          onTogglePreview={() => preview.togglePreview(preset.id, preset)}
           trailing={
             <IconButton
               icon="arrow-right"

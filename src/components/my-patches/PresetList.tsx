@@ -36,17 +36,16 @@ export function PresetList({ presets, query, preview, onOpenMenu }: PresetListPr
   const matches = searchItems(presets, query, getSearchText);
 
   function renderRow(preset: StoredPreset, index: number) {
-    const sound = getPresetSound(preset);
     return (
       <SoundRow
-        sound={sound}
+        {...getPresetSound(preset)}
+        soundId={preset.id}
         subtitle={preset.origin === "checkpoint" ? "Checkpoint" : formatEditDate(preset.updatedAt, today)}
         tag={getActTag(preset)}
         palette={getPresetPalette(preset)}
-        previewStatus={preview.getStatus(preset.id)}
+        preview={preview}
         isFirst={index === 0}
         isLast={index === matches.length - 1}
-        onTogglePreview={() => preview.togglePreview(preset.id, sound)}
         trailing={
           <IconButton
             icon="ellipsis"

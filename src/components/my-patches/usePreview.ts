@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 
 import { MINUTE_MS } from "@/domain/time";
 import { loadRiff } from "@/src/data/riffs";
@@ -32,15 +32,17 @@ export function usePreview() {
     return isPlaying ? "playing" : "selected";
   }
 
-  function togglePreview(soundId: string, sound: Sound) {
-    playback.stopSequence();
-    if (getStatus(soundId) === "playing") return;
-    playback.switchPatch(sound.params);
-    playback.playSequence(loadRiff(sound));
-    setSelectedId(soundId);
-  }
+  const startPreview = useCallback(
+    (soundId: string, sound: Sound) => {
+      playback.stopSequence();
+      playback.switchPatch(sound.params);
+      playback.playSequence(loadRiff(sound));
+      setSelectedId(soundId);
+    },
+    [playback],
+  );
 
-  return { selectedId, getStatus, togglePreview, stopPreview: playback.stopSequence };
+  return { selectedId, getStatus, startPreview, stopPreview: playback.stopSequence };
 }
 
 export type Preview = ReturnType<typeof usePreview>;

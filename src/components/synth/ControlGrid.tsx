@@ -25,8 +25,8 @@ function getControlSize(controlCount: number, isCompactScreen: boolean): Control
   return controlCount <= 3 && !isCompactScreen ? "medium" : "small";
 }
 
-function getColumnCount(cellCount: number): number {
-  if (cellCount <= 2) return 2;
+function getColumnCount(cellCount: number, size: ControlSize): number {
+  if (size === "large") return 2;
   return cellCount === 4 || cellCount > 6 ? 4 : 3;
 }
 
@@ -38,7 +38,7 @@ export function ControlGrid(props: ControlGridProps) {
 
   const selectorIds = controlIds.filter((controlId) => getControlDefinition(controlId).kind === "choice");
   const cellIds = controlIds.filter((controlId) => !selectorIds.includes(controlId));
-  const cellWidth = `${Math.floor(100 / getColumnCount(cellIds.length))}%` as const;
+  const cellWidth = `${Math.floor(100 / getColumnCount(cellIds.length, size))}%` as const;
 
   const renderControl = (controlId: ControlId) => (
     <Control

@@ -6,6 +6,7 @@ import { getControlDefinition } from "@/domain/synth/controls";
 import { formatControlValue } from "@/domain/synth/formatting";
 
 import type { ControlProps } from "./controlProps";
+import { useMaxLabelScale } from "./useMaxLabelScale";
 import { Button } from "../ui/Button";
 import { playHaptic } from "../ui/haptics";
 import { Sheet } from "../ui/Sheet";
@@ -13,8 +14,6 @@ import { Text, type TextVariant } from "../ui/Text";
 import { COLORS } from "../ui/tokens";
 
 const LONG_PRESS_MS = 350;
-/** Labels share a row with up to four others, so they scale less than running text. */
-export const CONTROL_MAX_FONT_SCALE = 1.3;
 
 const LAYOUT_CLASSES = {
   below: { container: "items-center self-stretch", text: "text-center" },
@@ -25,6 +24,7 @@ const LAYOUT_CLASSES = {
 type ValueTextProps = Pick<ControlProps, "store" | "controlId"> & { variant: TextVariant; color: string };
 
 export function ValueText({ store, controlId, variant, color }: ValueTextProps) {
+  const maxLabelScale = useMaxLabelScale();
   const valueText = useStore(store, ({ patch }) => formatControlValue(patch, controlId));
 
   return (
@@ -34,7 +34,7 @@ export function ValueText({ store, controlId, variant, color }: ValueTextProps) 
       isTabular
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxLabelScale}
     >
       {valueText}
     </Text>
@@ -51,6 +51,7 @@ type ControlLabelProps = Pick<ControlProps, "store" | "controlId" | "size" | "la
  */
 export function ControlLabel({ store, controlId, size, label, layout = "below" }: ControlLabelProps) {
   const [isDescriptionOpen, setIsDescriptionOpen] = useState(false);
+  const maxLabelScale = useMaxLabelScale();
   const definition = getControlDefinition(controlId);
   const isLarge = size === "large";
 
@@ -73,7 +74,7 @@ export function ControlLabel({ store, controlId, size, label, layout = "below" }
         <Text
           variant={isLarge ? "bodyBold" : "smallBold"}
           color={COLORS.white}
-          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxLabelScale}
           className={LAYOUT_CLASSES[layout].text}
         >
           {label ?? definition.label}

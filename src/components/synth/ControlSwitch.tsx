@@ -51,7 +51,10 @@ export function ControlSwitch(props: ControlProps) {
         className="items-center justify-center self-stretch"
         style={{ height: KNOB_DIAMETERS[size] }}
       >
-        <View className={`rounded-full p-1 ${isOn ? "bg-accent" : "bg-white/25"}`}>
+        <View
+          className="rounded-full p-1"
+          style={{ backgroundColor: isOn ? COLORS.accent : COLORS.translucentWhite }}
+        >
           <Animated.View style={[thumbStyle, offsetStyle]} />
         </View>
       </Touchable>

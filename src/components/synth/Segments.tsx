@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
-import { CONTROL_MAX_FONT_SCALE } from "./ControlLabel";
 import { OptionButton, type OptionRole } from "./OptionButton";
+import { useMaxLabelScale } from "./useMaxLabelScale";
 import { Icon, type IconName } from "../ui/Icon";
 import { usePalette } from "../ui/palette";
 import { Text } from "../ui/Text";
@@ -44,6 +44,7 @@ export function Segments<Value extends string>({
   ...optionProps
 }: SegmentsProps<Value>) {
   const palette = usePalette();
+  const maxLabelScale = useMaxLabelScale();
 
   return (
     <View
@@ -73,7 +74,7 @@ export function Segments<Value extends string>({
                 color={contentColor}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+                maxFontSizeMultiplier={maxLabelScale}
                 className="shrink"
               >
                 {option.label}

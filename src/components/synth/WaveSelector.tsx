@@ -2,9 +2,9 @@ import { ScrollView, View } from "react-native";
 
 import type { ChoiceOption } from "@/domain/synth/controlDefinition";
 
-import { CONTROL_MAX_FONT_SCALE } from "./ControlLabel";
 import { OptionButton } from "./OptionButton";
 import { SelectionPill } from "./Segments";
+import { useMaxLabelScale } from "./useMaxLabelScale";
 import type { Drawing } from "../ui/line-art/drawing";
 import { LineArt } from "../ui/line-art/LineArt";
 import { usePalette } from "../ui/palette";
@@ -15,7 +15,7 @@ const MAX_OPTIONS_IN_ONE_ROW = 5;
 
 const LAYOUTS = {
   /** One row of glyphs without names. It scrolls where 44-point options do not fit. */
-  strip: { glyphWidth: 29, glyphHeight: 20, padding: "" },
+  strip: { glyphWidth: 26, glyphHeight: 20, padding: "" },
   grid: { glyphWidth: 34, glyphHeight: 20, padding: "pb-1.5 pt-2.5" },
   largeGrid: { glyphWidth: 44, glyphHeight: 32, padding: "pb-3 pt-4" },
 };
@@ -32,6 +32,7 @@ type WaveSelectorProps = {
 
 export function WaveSelector({ label, options, value, onChange, layout, ...optionProps }: WaveSelectorProps) {
   const palette = usePalette();
+  const maxLabelScale = useMaxLabelScale();
   const { glyphWidth, glyphHeight, padding } = LAYOUTS[layout];
   const isStrip = layout === "strip";
   const isWrapped = !isStrip && options.length > MAX_OPTIONS_IN_ONE_ROW;
@@ -66,7 +67,7 @@ export function WaveSelector({ label, options, value, onChange, layout, ...optio
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={maxLabelScale}
             >
               {option.label}
             </Text>

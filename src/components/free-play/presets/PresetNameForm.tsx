@@ -15,7 +15,7 @@ function getErrorMessage(name: string, wasSubmitted: boolean): string | undefine
   const error = findPresetNameError(name);
   if (error === "tooLong") {
     const excess = formatCount(countPresetNameCharacters(name) - MAX_PRESET_NAME_LENGTH, "character");
-    return `That's ${excess} too long. A name can have up to ${MAX_PRESET_NAME_LENGTH}.`;
+    return `That's ${excess} over the limit of ${MAX_PRESET_NAME_LENGTH}.`;
   }
   return error === "empty" && wasSubmitted ? "Give your patch a name." : undefined;
 }

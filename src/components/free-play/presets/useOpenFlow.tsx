@@ -33,7 +33,7 @@ export function useOpenFlow(sheetFlow: SheetFlow): (sound: Sound) => void {
 
     sheetFlow.showSheet({
       title: "Save your changes first?",
-      message: `${quoteName(openPreset?.name ?? editorState.draft.name)} has changes in Free Play that aren't saved.`,
+      message: `${quoteName(openPreset?.name ?? editorState.draft.name)} has unsaved changes. Opening another sound replaces them.`,
       children: (
         <>
           <Button label="Save changes" onPress={() => saveSound(loadSound)} />

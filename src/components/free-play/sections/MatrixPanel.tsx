@@ -60,7 +60,7 @@ function NoRoutes() {
 }
 
 export function MatrixPanel() {
-  const { gap, contentWidth } = useFreePlayLayout();
+  const { gap, contentWidth, rowControlSize } = useFreePlayLayout();
   const { patchStore: store, replacePatch } = useFreePlayEditor();
   const [isAddingRoute, setIsAddingRoute] = useState(false);
   const routeIds = useStore(
@@ -107,7 +107,7 @@ export function MatrixPanel() {
                 className="flex-row items-center rounded-2xl bg-darkPanel py-1 pl-2"
                 style={{ width: rowWidth }}
               >
-                <Knob store={store} controlId={routeId} size="tiny" isLabelBeside />
+                <Knob store={store} controlId={routeId} size={rowControlSize} isLabelBeside />
                 <IconButton
                   icon="xmark"
                   iconSize={16}

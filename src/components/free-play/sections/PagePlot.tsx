@@ -6,6 +6,9 @@ import type { PatchParams } from "@/domain/synth/patchParams";
 import type { Size } from "@/src/hooks/useLayoutSize";
 import type { PatchStore } from "@/src/stores/patchStore";
 
+import { EnvelopeEditor } from "./EnvelopeEditor";
+import type { PagePlotKind } from "./sectionPages";
+import { WavetableStack } from "./WavetableStack";
 import { drawEffect } from "../../synth/plots/effectDrawings";
 import { LiveTrace, type TraceKind } from "../../synth/plots/LiveTrace";
 import { drawPlotKind } from "../../synth/plots/patchDrawings";
@@ -15,9 +18,6 @@ import { PLOT_LABELS } from "../../synth/plots/PlotContent";
 import type { Drawing } from "../../ui/line-art/drawing";
 import { LineArt } from "../../ui/line-art/LineArt";
 import { COLORS } from "../../ui/tokens";
-import { EnvelopeEditor } from "./EnvelopeEditor";
-import type { PagePlotKind } from "./sectionPages";
-import { WavetableStack } from "./WavetableStack";
 
 /** From this height on, a strip below the drawing shows the engine's output. */
 const MIN_HEIGHT_WITH_TRACE = 100;

@@ -79,7 +79,7 @@ function PageTabs({ store, pages, pageIndex, onPageChange }: PagedPanelProps & {
 
 /** The plot takes the free height. The panel scrolls only when large text makes it overflow. */
 export function PagedPanel({ pages, pageIndex, onPageChange }: PagedPanelProps) {
-  const { gap } = useFreePlayLayout();
+  const { gap, rowControlSize } = useFreePlayLayout();
   const store = useFreePlayEditor().patchStore;
   const page = pages[pageIndex];
   if (!page) throw new RangeError(`pageIndex must be in [0, ${pages.length - 1}], got ${pageIndex}`);
@@ -95,7 +95,7 @@ export function PagedPanel({ pages, pageIndex, onPageChange }: PagedPanelProps) 
           <UnusedHint store={store} page={page} />
         </View>
       </View>
-      {page.selectorId && <Control store={store} controlId={page.selectorId} size="tiny" />}
+      {page.selectorId && <Control store={store} controlId={page.selectorId} size={rowControlSize} />}
       <ControlRow store={store} page={page} />
     </ScrollView>
   );

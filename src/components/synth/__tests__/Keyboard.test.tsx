@@ -1,13 +1,13 @@
 import { act, screen } from "@testing-library/react-native";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { FakeSynthEngine } from "@/test/fakes/FakeSynthEngine";
 import { runAccessibilityAction, setLayoutSize, touchKey } from "@/test/synthGestures";
 
+import { renderSynthPart } from "./renderSynthPart";
 import { Keyboard } from "../keyboard/Keyboard";
 import { findKeyPress, layOutKeys } from "../keyboard/keyLayout";
 import { NoteTracker } from "../keyboard/NoteTracker";
-import { renderSynthPart } from "./renderSynthPart";
 
 function buildListeners() {
   const engine = new FakeSynthEngine();

@@ -10,11 +10,11 @@ import { FakeSynthEngine } from "@/test/fakes/FakeSynthEngine";
 import { setLayoutSize, startDrag } from "@/test/synthGestures";
 
 import { Control } from "../Control";
+import { renderSynthPart } from "./renderSynthPart";
 import { createLevelSampler, createScopeSampler } from "../plots/livePaths";
 import { drawControl, drawPlotKind } from "../plots/patchDrawings";
 import { StorePlot } from "../plots/Plot";
 import { getPlotKind } from "../plots/plotKinds";
-import { renderSynthPart } from "./renderSynthPart";
 
 /** Every control affects this patch's sound. */
 const RICH_PATCH = createPatch({
@@ -121,10 +121,13 @@ describe("a live plot", () => {
     expect(onRender).not.toHaveBeenCalled();
   });
 
-  it("scales a quiet signal to the scope's height", () => {
-    const engine = Object.assign(new FakeSynthEngine(), { scopeSamples: [0.1, 0, -0.1] });
+  it.each([
+    ["fits a loud signal to the scope's height", 0.6, "M3 3L53 53L103 103"],
+    ["draws a quiet signal smaller", 0.07, "M3 28L53 53L103 78"],
+  ])("%s", (_, peak, expectedPath) => {
+    const engine = Object.assign(new FakeSynthEngine(), { scopeSamples: [peak, 0, -peak] });
 
-    expect(createScopeSampler(engine, { width: 106, height: 106 })()).toBe("M3 3L53 53L103 103");
+    expect(createScopeSampler(engine, { width: 106, height: 106 })()).toBe(expectedPath);
   });
 
   it("keeps earlier levels to the left of the newest", () => {

@@ -14,8 +14,8 @@ export const LEVEL_BAR_COUNT = 80;
 const SPECTRUM_AXIS_DB = { min: -78, max: 6 };
 /** The fraction of the plot's height by which a spectrum bar can fall in one frame. */
 const BAR_FALL_PER_FRAME = 0.04;
-/** Signals quieter than this are not magnified further, so silence stays flat. */
-const MIN_FULL_SCALE = 0.08;
+/** About the peak of one note of the init patch. A quieter signal is not magnified, so a level knob changes its size. */
+const MIN_FULL_SCALE = 0.14;
 /** Halves the full scale in about 5 s, which is slow enough to leave a decay or a tremolo visible. */
 const FULL_SCALE_DECAY_PER_FRAME = 0.995;
 

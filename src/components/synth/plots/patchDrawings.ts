@@ -28,7 +28,7 @@ const TONE_CYCLE_COUNT = 26;
 /** Beating is drawn for one second of a note at this pitch. */
 const BEATING_NOTE_HZ = 262;
 const GLIDE_PITCHES = [-0.8, 0.8, -0.3, 0.5];
-const VELOCITIES = [0.25, 0.5, 0.75, 1];
+const VELOCITY_NOTE_XS = [0.125, 0.375, 0.625, 0.875];
 
 /** Returns the level of a note that starts at `startX` and fades over `length`. */
 function createNoteOutline(startX: number, length: number): Curve {
@@ -45,11 +45,11 @@ const VOICE_MODE_DRAWINGS: Record<VoiceMode, Drawing> = {
   legato: [createNoteOutline(0, 1.2)],
 };
 
-export function drawOscillator(patch: PatchParams, controlId?: ControlId): Drawing {
+function drawOscillator(patch: PatchParams, controlId?: ControlId): Drawing {
   return [createWavetableCurve(controlId?.startsWith("osc2") ? patch.osc2 : patch.osc1, 2)];
 }
 
-export function createPatchLfoCurve({ lfo }: PatchParams): Curve {
+function createPatchLfoCurve({ lfo }: PatchParams): Curve {
   const rateHz = lfo.sync ? getDivisionRateHz(findNearestDivision(lfo.rateHz)) : lfo.rateHz;
   return createLfoCurve(lfo.shape, getCycleCount(rateHz) * (lfo.shape === "sampleAndHold" ? 2 : 1));
 }
@@ -68,17 +68,23 @@ function drawBeating({ osc1, osc2 }: PatchParams): Drawing {
 /** Draws a modulation source, scaled by the position of the knob `amountId`. */
 function drawModulation(patch: PatchParams, source: MatrixSource, amountId: ControlId): Drawing {
   const depth = 2 * getKnobPosition(patch, amountId) - 1;
-  const sourceCurves: Record<MatrixSource, Curve> = {
-    lfo: createPatchLfoCurve(patch),
-    env2: createEnvelopeLevels(patch.filtEnv),
-    velocity: (x) =>
-      Math.max(...VELOCITIES.map((velocity) => velocity * samplePeak(x, velocity - 0.125, 0.04))),
-  };
-  const sampleSource = sourceCurves[source];
-  if (source === "lfo") return [(x) => depth * sampleSource(x)];
-
-  const baseline = depth < 0 ? 1 : -1;
-  return [(x) => baseline + 2 * depth * sampleSource(x)];
+  switch (source) {
+    case "lfo": {
+      const sampleLfo = createPatchLfoCurve(patch);
+      return [(x) => depth * sampleLfo(x)];
+    }
+    case "env2": {
+      const getLevel = createEnvelopeLevels(patch.filtEnv);
+      const baseline = depth < 0 ? 1 : -1;
+      return [(x) => baseline + 2 * depth * getLevel(x)];
+    }
+    case "velocity": {
+      // Four notes, played from soft to hard. At a depth of 0 they are equal.
+      const getNoteLevel = (x: number, noteX: number) =>
+        (0.6 + depth * (noteX - 0.5)) * samplePeak(x, noteX, 0.04);
+      return [(x) => 2 * Math.max(...VELOCITY_NOTE_XS.map((noteX) => getNoteLevel(x, noteX))) - 1];
+    }
+  }
 }
 
 /** Returns the level of one note in [0, 1], with the movement that the LFO adds to its volume or brightness. */
