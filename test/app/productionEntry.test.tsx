@@ -53,7 +53,10 @@ function installNativeModules() {
   installNativeModule("ExpoNetwork", { getNetworkStateAsync: async () => ({ isConnected: true }) });
   installNativeModule("ExpoNotificationChannelManager", {});
   installNativeModule("ExpoNotificationChannelGroupManager", {});
-  installNativeModule("ExpoNotificationsEmitter", { getLastNotificationResponse: () => null });
+  installNativeModule("ExpoNotificationsEmitter", {
+    getLastNotificationResponse: () => null,
+    removeListeners() {},
+  });
   installNativeModule("ExpoNotificationPermissionsModule", {
     getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
   });
