@@ -55,6 +55,7 @@ function installNativeModules() {
   installNativeModule("ExpoNotificationChannelGroupManager", {});
   installNativeModule("ExpoNotificationsEmitter", {
     getLastNotificationResponse: () => null,
+    addListener() {},
     removeListeners() {},
   });
   installNativeModule("ExpoNotificationPermissionsModule", {

@@ -4,12 +4,12 @@ import { EventEmitter } from "node:events";
 export function installNativeModule<Methods extends object>(name: string, methods: Methods) {
   const events = new EventEmitter();
   const nativeModule = {
-    ...methods,
     addListener(eventName: string, listener: (event: unknown) => void) {
       events.on(eventName, listener);
       return { remove: () => events.off(eventName, listener) };
     },
     emit: (eventName: string, event?: unknown) => events.emit(eventName, event),
+    ...methods,
   };
   globalThis.expo.modules[name] = nativeModule;
   return nativeModule;
