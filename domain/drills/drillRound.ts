@@ -1,7 +1,7 @@
 import { clamp } from "../math";
-import type { DrillRound } from "../sync/records";
 import { calculateNextDifficulty, convertDifficultyToDifference, STARTING_DIFFICULTY } from "./staircase";
 import { estimateThreshold, type ListeningTask, type Trial } from "./threshold";
+import type { DrillRound } from "../sync/records";
 
 export const ROUND_QUESTION_COUNT = 10;
 /** Older answers are left out of the estimate, so that it follows a learner who improves. */

@@ -10,6 +10,8 @@ const SLOPE = 1.5;
 const LAPSE_RATE = 0.03;
 /** How many times better hearing must explain the answers than guessing does. */
 const MIN_BAYES_FACTOR = 50;
+/** A listener's evidence grows with each trial and a guesser's does not, so a long run is held to more: 450 at 50 trials. */
+const MIN_BAYES_FACTOR_PER_TRIAL = 1.13;
 /** The candidate thresholds, as difficulties. They pass both ends of the range, so that neither end biases the mean. */
 const CANDIDATE_DIFFICULTIES = Array.from({ length: 71 }, (_, index) => -0.5 + index / 40);
 
@@ -49,6 +51,7 @@ export function estimateThreshold(
   }
   const bayesFactor = weightSum / CANDIDATE_DIFFICULTIES.length;
   const meanDifficulty = weightedDifficultySum / weightSum;
-  const isSupported = bayesFactor >= MIN_BAYES_FACTOR && meanDifficulty >= 0;
+  const minBayesFactor = Math.max(MIN_BAYES_FACTOR, MIN_BAYES_FACTOR_PER_TRIAL ** trials.length);
+  const isSupported = bayesFactor >= minBayesFactor && meanDifficulty >= 0;
   return isSupported ? Math.max(convertDifficultyToDifference(range, meanDifficulty), range.hardest) : null;
 }

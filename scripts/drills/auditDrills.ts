@@ -1,9 +1,9 @@
 import { DIFFICULTIES, STARTING_DIFFICULTY } from "@/domain/drills/staircase";
 
-import { findNarrowest } from "../audit/check";
-import { runCommand } from "../content/runCommand";
 import { auditSample, EVERY_DIFFICULTY_RULES, listFailures } from "./auditSample";
 import { selectSkills } from "./selectSkills";
+import { findNarrowest } from "../audit/check";
+import { runCommand } from "../content/runCommand";
 
 // Audits every seeded question at every difficulty. The arguments are skill ids, and the default is every skill.
 runCommand(async () => {

@@ -1,11 +1,11 @@
 import { createDrillPatch, getTrimKey, listAxes, listVariants } from "@/src/data/drills/drillAxes";
 import { createDrillSequence } from "@/src/data/drills/drillSequences";
 
+import { selectSkills } from "./selectSkills";
 import { roundTo, writeJsonFile } from "../content/generatedFiles";
 import { readJsonFile } from "../content/readContent";
 import { sampleCurve } from "../trims/sampleCurve";
 import { findTrimGainDb } from "../trims/trimGain";
-import { selectSkills } from "./selectSkills";
 
 const OUTPUT_PATH = "content/generated/drillTrims.json";
 

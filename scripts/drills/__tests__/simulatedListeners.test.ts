@@ -18,10 +18,13 @@ describe.each(DRILL_SKILLS)("after five rounds of $id", (skill) => {
       expect(Math.abs(medianEstimate / threshold - 1)).toBeLessThan(0.25);
     },
   );
+});
 
-  it("none of 100 guessers has a threshold", () => {
-    const guessers = simulateListeners({ task, threshold: Infinity, listenerCount: 100 });
+// The rate cannot be 0: a guesser who gets 41 of 50 by luck has the answers of a listener.
+it("claims no threshold for at least 99.9% of guessers after five rounds", () => {
+  const guessers = DRILL_SKILLS.flatMap((skill) =>
+    simulateListeners({ task: getListeningTask(skill), threshold: Infinity, listenerCount: 100 }),
+  );
 
-    expect(listFinalEstimates(guessers)).toEqual([]);
-  });
+  expect(listFinalEstimates(guessers).length / guessers.length).toBeLessThan(0.001);
 });

@@ -27,7 +27,7 @@ export function DueReviews({ stepIds }: { stepIds: string[] }) {
       <View className="gap-3 py-4">
         <SectionHeader
           title={`${formatCount(stepIds.length, "question")} to review`}
-          subtitle="Each returns until you get it right three times."
+          subtitle="Three right answers clear a question."
         />
         <Button label="Start review" icon="play" onPress={() => navigation.navigate("Review")} />
       </View>

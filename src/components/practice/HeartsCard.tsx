@@ -32,7 +32,7 @@ export function HeartsCard({ hasDueReviews }: { hasDueReviews: boolean }) {
     <RowGroup>
       <Row
         title={isOutOfHearts ? "No hearts left" : `${count} of ${MAX_HEARTS} hearts`}
-        subtitle="Each right answer here wins one back."
+        subtitle="A right answer wins one back."
         leading={<HeartCircle isBroken={isOutOfHearts} />}
       />
       {isOutOfHearts && !hasDueReviews && (

@@ -20,9 +20,7 @@ function NothingDue() {
       color={getActPalette(3).base}
       title="Nothing to review."
       message={
-        upcomingReviews
-          ? describeUpcomingReviews(upcomingReviews, today)
-          : "Questions you miss come back here."
+        upcomingReviews ? describeUpcomingReviews(upcomingReviews, today) : "Missed questions return here."
       }
     />
   );

@@ -30,8 +30,8 @@ export const PATTERNS = {
   ],
   /** Short notes, then room for a release. */
   stabs: [
-    [[0, 0.6, 0]],
-    [[0, 0.5, 0], [0, 0.5, 7]],
+    [[0, 1.1, 0]],
+    [[0, 0.6, 0], [0.75, 0.35, 7]],
     [[0, 0.4, 4], [0.5, 0.4, 0]],
   ],
   /** A held note and a rest, so that every effect shows. */
