@@ -3,9 +3,9 @@ import { z } from "zod";
 import { getControlDefinition } from "@/domain/synth/controls";
 import { findValueErrors } from "@/domain/synth/patchValidation";
 
+import { CONTROL_COUNT_BY_WEEKDAY } from "./dailyCycle";
 import { MAX_TOLERANCE } from "../course/lessonSchema";
 import { controlIdSchema, patchOverridesSchema, textSchema } from "../course/parseContent";
-import { CONTROL_COUNT_BY_WEEKDAY } from "./dailyCycle";
 
 const controlValueSchema = z.union([z.number(), z.string(), z.boolean()]);
 
@@ -16,6 +16,8 @@ const familyControlSchema = z
     start: controlValueSchema,
     /** Each day's target has one of these values, whether or not the control is graded. */
     targets: z.array(controlValueSchema).min(1),
+    /** The options that a selector offers. The default is all of them. */
+    choices: z.array(textSchema).min(2).optional(),
     tolerance: z.number().positive().max(MAX_TOLERANCE).optional(),
   })
   .superRefine(({ id, start, targets }, context) => {

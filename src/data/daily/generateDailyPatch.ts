@@ -1,12 +1,12 @@
 import type { LocalDate } from "@/domain/time";
 
+import { getCycleDay } from "./dailyCycle";
+import { familySchema } from "./familySchema";
+import { getFamilyContentId, resolveDailyPatch, type DailyPatch } from "./resolveDailyPatch";
 import { readBundledFile } from "../course/bundledFiles";
 import { loadSequence } from "../course/loadContent";
 import { parseContent } from "../course/parseContent";
 import { DAILY_FAMILY_FILES, TRIM_FILES } from "../generated/contentFiles";
-import { getCycleDay } from "./dailyCycle";
-import { familySchema } from "./familySchema";
-import { getFamilyContentId, resolveDailyPatch, type DailyPatch } from "./resolveDailyPatch";
 
 /** Depends only on `date` and the bundled content, so every device returns the same patch. */
 export function generateDailyPatch(date: LocalDate): DailyPatch {

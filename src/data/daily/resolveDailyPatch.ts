@@ -4,9 +4,9 @@ import { CONTROL_IDS, setControlValue } from "@/domain/synth/controls";
 import { createPatch } from "@/domain/synth/patch";
 import type { PatchParams } from "@/domain/synth/patchParams";
 
-import type { ContentSources } from "../course/resolveContent";
 import { getCyclicItem, type CycleDay } from "./dailyCycle";
 import type { DailyFamily, FamilyControl } from "./familySchema";
+import type { ContentSources } from "../course/resolveContent";
 
 export type DailyPatch = {
   name: string;
@@ -53,6 +53,9 @@ export function resolveDailyPatch(day: CycleDay, family: DailyFamily, sources: C
   const toleranceEntries = controls.flatMap((control) =>
     control.tolerance ? [[control.id, control.tolerance]] : [],
   );
+  const choiceEntries = controls.flatMap((control) =>
+    control.choices ? [[control.id, control.choices]] : [],
+  );
 
   return {
     name,
@@ -67,6 +70,7 @@ export function resolveDailyPatch(day: CycleDay, family: DailyFamily, sources: C
       controls: controlIds,
       gradedControls: controlIds,
       tolerance: Object.fromEntries(toleranceEntries),
+      choices: Object.fromEntries(choiceEntries),
       targetPatch,
       startPatch: controls.reduce(
         (patch, control) => setControlValue(patch, control.id, control.start),

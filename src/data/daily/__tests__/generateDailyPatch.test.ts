@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { gradePatch } from "@/domain/patch-match/grading";
 import { addDays } from "@/domain/time";
