@@ -2,8 +2,8 @@ import { describe, expect, it } from "vitest";
 
 import { getFactoryPresets } from "@/src/data/factoryPresets";
 
+import { convertGainToDb, measurePeak } from "../../audio/levels";
 import { measureLoudnessLufs } from "../../audio/loudness";
-import { checkPeak } from "../../audit/rules/safetyRule";
 import { measureSpeakerLoudnessLufs } from "../../backing/backingFiles";
 import { readSequence } from "../../content/readContent";
 import { renderLoop } from "../../content/renderLoop";
@@ -45,7 +45,9 @@ describe.each(presets)("factory preset $id", ({ params, audio }) => {
   }
 
   it("peaks at or below -1 dBFS", () => {
-    expect(checkPeak(audio)).toMatchObject({ isPassed: true });
+    const peak = Math.max(measurePeak(audio.left), measurePeak(audio.right));
+
+    expect(convertGainToDb(peak)).toBeLessThanOrEqual(-1);
   });
 
   it("loses less than 8 LU on a phone speaker", () => {
