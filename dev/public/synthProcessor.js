@@ -1,8 +1,6 @@
 // Runs the wasm core on the browser's audio thread. An AudioWorklet loads its own script, so Expo serves this
 // file unbundled. dev/audio/workletBinding.ts is the other end of its port.
 
-/* global AudioWorkletProcessor, currentTime, registerProcessor, sampleRate */
-
 class SynthProcessor extends AudioWorkletProcessor {
   constructor({ processorOptions }) {
     super();

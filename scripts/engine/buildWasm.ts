@@ -14,6 +14,8 @@ const COMPILER_ARGUMENTS = [
   ...CORE_COMPILER_FLAGS,
   "-Icore",
   "-msimd128",
+  // V8 checks for interrupts in every iteration, so the sample loops gain from more unrolling than the default.
+  ...["-mllvm", "-unroll-partial-threshold=200"],
   "-fno-exceptions",
   "-fno-rtti",
   "-mexec-model=reactor",
