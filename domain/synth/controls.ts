@@ -1,4 +1,5 @@
 import type { ControlDefinition } from "./controlDefinition";
+import { getAtPath, setAtPath } from "./objectPaths";
 import { isParameterId, PARAMETER_IDS, PARAMETERS } from "./parameters";
 import {
   MAX_MATRIX_SLOTS,
@@ -8,7 +9,6 @@ import {
   type PatchParams,
   type RouteId,
 } from "./patchParams";
-import { getAtPath, setAtPath } from "./objectPaths";
 import { getRouteId, isRouteId, ROUTES } from "./routes";
 
 /** The parameters, then every route. The engine identifies a control by its index in this list. */

@@ -1,6 +1,7 @@
+import * as fc from "fast-check";
+
 import { buildEvent, NOON_MS } from "@/test/builders/syncData";
 import { calculateReferenceHearts } from "@/test/sync/support/referenceHearts";
-import * as fc from "fast-check";
 
 import { HOUR_MS } from "../../time";
 import { calculateHearts } from "../hearts";

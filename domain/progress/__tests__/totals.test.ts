@@ -1,5 +1,6 @@
-import { buildEvent, NOON, NOON_MS } from "@/test/builders/syncData";
 import * as fc from "fast-check";
+
+import { buildEvent, NOON, NOON_MS } from "@/test/builders/syncData";
 
 import { addDays, HOUR_MS } from "../../time";
 import type { EventPayload } from "../events";

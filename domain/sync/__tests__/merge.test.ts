@@ -1,3 +1,5 @@
+import * as fc from "fast-check";
+
 import {
   buildDailyRecord,
   buildLessonRecord,
@@ -5,7 +7,6 @@ import {
   NOON,
   NOON_MS,
 } from "@/test/builders/syncData";
-import * as fc from "fast-check";
 
 import { DAY_MS } from "../../time";
 import { getTimeAfter, mergePushedRecord, mergeRecords } from "../merge";

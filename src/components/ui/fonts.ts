@@ -1,7 +1,7 @@
+import FontAwesome6 from "@expo/vector-icons/FontAwesome6";
 import { BricolageGrotesque_700Bold } from "@expo-google-fonts/bricolage-grotesque/700Bold";
 import { Figtree_500Medium } from "@expo-google-fonts/figtree/500Medium";
 import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold";
-import FontAwesome6 from "@expo/vector-icons/FontAwesome6";
 
 import { FONTS } from "./tokens";
 
