@@ -32,13 +32,17 @@ export async function importGuestData(
   await runTransaction(account, async () => {
     const importedEventIds = new Set((await readUnsyncedEvents(account)).map(({ id }) => id));
     const events = guestEntries.events.filter(({ id }) => !importedEventIds.has(id));
-    const { totals, freePlayDraft } = await readUserDocuments(account);
+    const { totals, freePlayDraft, challengeDrafts } = await readUserDocuments(account);
 
     await appendEntries(account, { events, records });
     await writeRecords(account, mergeWithStored(localRecords, await readRecords(account, localRecords)));
     await writeUserDocuments(account, {
       totals: applyEvents(totals, events, nowMs),
       freePlayDraft: guestDocuments.freePlayDraft ?? freePlayDraft,
+      challengeDrafts: {
+        checkpoints: { ...challengeDrafts.checkpoints, ...guestDocuments.challengeDrafts.checkpoints },
+        daily: guestDocuments.challengeDrafts.daily ?? challengeDrafts.daily,
+      },
       unlinkedGuestId: guest.id,
     });
   });

@@ -21,11 +21,27 @@ const freePlayDraftSchema = z.object({
   params: patchSchema,
 });
 
+/** An unfinished attempt. `tryCount` is the number of failed tries. */
+const challengeDraftSchema = z.object({ params: patchSchema, tryCount: z.int() });
+
+const challengeDraftsSchema = z.object({
+  /** By act id. */
+  checkpoints: z.record(z.string(), challengeDraftSchema.optional()),
+  /** The Daily Patch that was edited last. */
+  daily: challengeDraftSchema.extend({ date: z.string() }).nullable(),
+});
+
+export type ChallengeDraft = z.output<typeof challengeDraftSchema>;
+export type ChallengeDrafts = z.output<typeof challengeDraftsSchema>;
+
+export const NO_CHALLENGE_DRAFTS: ChallengeDrafts = { checkpoints: {}, daily: null };
+
 const userDocumentsSchema = z.object({
   /** The server's totals plus this device's unsynced events, stored so that a launch folds nothing. */
   totals: totalsSchema.default(EMPTY_TOTALS),
   uncelebratedCodes: z.array(z.string()).default([]),
   freePlayDraft: freePlayDraftSchema.nullable().default(null),
+  challengeDrafts: challengeDraftsSchema.default(NO_CHALLENGE_DRAFTS),
   serverEntitlement: entitlementSchema.default(NO_ENTITLEMENT),
   /** The `since` of the next pull. */
   revision: z.int().default(0),

@@ -5,6 +5,7 @@ import { applyEvents, type Totals } from "@/domain/progress/totals";
 import { getTimeAfter } from "@/domain/sync/merge";
 import type { RecordContent } from "@/domain/sync/records";
 import { saveLocalChanges, stampEdits, stampEvent } from "@/src/storage/localChanges";
+import type { UserDocuments } from "@/src/storage/userDatabase";
 
 import { getActiveUser, refreshTime, type ActionContext } from "./actionContext";
 import { applyPresetRecords } from "./presets/presetState";
@@ -12,7 +13,11 @@ import { countRecords } from "./progress/progressSelectors";
 import { applyProgressRecords } from "./progress/progressState";
 import { publishUpdate } from "./publishUpdate";
 
-export type Change = { events?: EventPayload[]; records?: RecordContent[] };
+export type Change = {
+  events?: EventPayload[];
+  records?: RecordContent[];
+  documents?: Pick<UserDocuments, "challengeDrafts">;
+};
 
 /** Hearts depend on the order of their events, so a new one goes after the others whatever the clock says. */
 function getEventTimeMs({ type }: EventPayload, totals: Totals, nowMs: number): number {
@@ -44,13 +49,11 @@ export async function commitChange(context: ActionContext, change: Change): Prom
   const events = [...actionEvents, ...unlockEvents];
   if (events.length === 0 && records.length === 0) return;
 
-  const documents = {
+  const eventDocuments = {
     totals: applyEvents(totals, unlockEvents, nowMs),
     uncelebratedCodes: [...progress.uncelebratedCodes, ...codes],
   };
-  publishUpdate(
-    stores,
-    await saveLocalChanges(connection, { events, records }, events.length > 0 ? documents : {}),
-  );
+  const documents = { ...change.documents, ...(events.length > 0 ? eventDocuments : {}) };
+  publishUpdate(stores, await saveLocalChanges(connection, { events, records }, documents));
   if (hasToken && context.isRunning) context.syncScheduler.scheduleSync();
 }

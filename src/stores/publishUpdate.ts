@@ -16,6 +16,7 @@ export function publishUpdate(
     // Unchanged fields keep their identity, so a pull that brings nothing new renders nothing.
     totals: replaceEqualDeep(state.totals, documents.totals ?? state.totals),
     uncelebratedCodes: documents.uncelebratedCodes ?? state.uncelebratedCodes,
+    challengeDrafts: documents.challengeDrafts ?? state.challengeDrafts,
   }));
   stores.presets.setState(({ presets }) => ({ presets: applyPresetRecords(presets, records) }));
   stores.sync.setState(({ lastSyncedAtMs }) => ({

@@ -7,12 +7,13 @@ import { getHint } from "@/domain/patch-match/hint";
 import type { ControlId, PatchParams } from "@/domain/synth/patchParams";
 import { useSubmitAnswer, type Answer, type AnswerProps } from "@/src/components/player/answers";
 import { useStepPlayback } from "@/src/components/player/useStepPlayback";
-import { createPatchStore } from "@/src/stores/patchStore";
+import type { ChallengeDraft } from "@/src/storage/userDatabase";
 
 import { ChallengeEditor } from "./ChallengeEditor";
 import { ChallengeResult } from "./ChallengeResult";
 import { CompareView } from "./CompareView";
 import type { TryResult } from "./FeedbackNotice";
+import { useAttemptStore } from "./useAttemptStore";
 
 export type ChallengeAnswer = Answer & { patch: PatchParams };
 
@@ -24,6 +25,9 @@ type PatchChallengeProps = AnswerProps<ChallengeAnswer> & {
   hasControlDescriptions?: boolean;
   /** Ends the challenge at its first failed try. */
   isSingleTry?: boolean;
+  /** An earlier attempt to resume. */
+  initialDraft?: ChallengeDraft;
+  onEdit?: (patch: PatchParams) => void;
 };
 
 /** Matching a target by ear: a knob match, a lesson's patch challenge, a checkpoint or the Daily Patch. */
@@ -33,12 +37,13 @@ export function PatchChallenge({
   caption = step.narration,
   hasControlDescriptions = false,
   isSingleTry = false,
+  initialDraft,
   note,
+  onEdit,
   onAnswer,
   onContinue,
 }: PatchChallengeProps) {
-  // Each view subscribes to the store for its own sound, so the store needs no listener.
-  const [store] = useState(() => createPatchStore(step.startPatch, () => {}));
+  const store = useAttemptStore(step, initialDraft?.params, onEdit);
   const [lastTry, setLastTry] = useState<TryResult | null>(null);
   const [compareOrder, setCompareOrder] = useState<ControlId[] | null>(null);
   const [compareIndex, setCompareIndex] = useState(0);
@@ -48,7 +53,7 @@ export function PatchChallenge({
   function checkPatch() {
     const { patch } = store.getState();
     const feedback = getFeedback(step, patch);
-    const tryNumber = (lastTry?.tryNumber ?? 0) + 1;
+    const tryNumber = (lastTry?.tryNumber ?? initialDraft?.tryCount ?? 0) + 1;
     const hint = lastTry?.hint?.controlId === feedback?.controlId ? lastTry?.hint : undefined;
     setLastTry({ tryNumber, feedback, hint });
     submitAnswer({ isCorrect: feedback === null, tryNumber, patch });

@@ -11,13 +11,13 @@ import { CheckpointCompletion } from "./CheckpointCompletion";
 
 const LEAVE_CONFIRMATION = {
   title: "Leave this checkpoint?",
-  message: "You can come back any time, but you'll start again from the init patch.",
+  message: "Your patch is kept as it is, so you can finish it any time.",
 };
 
 export function CheckpointScreen({ route }: RootScreenProps<"Checkpoint">) {
   const { actId } = route.params;
   const checkpoint = useMemo(() => loadCheckpoint(actId), [actId]);
-  const { passCheckpoint } = useProgressActions();
+  const { passCheckpoint, getCheckpointDraft, saveCheckpointDraft } = useProgressActions();
 
   function savePass({ patch, tryNumber }: ChallengeAnswer) {
     const params = applyLoudnessTrim(patch, checkpoint.step.trim);
@@ -29,6 +29,8 @@ export function CheckpointScreen({ route }: RootScreenProps<"Checkpoint">) {
       content={checkpoint}
       overline={`Act ${actId} checkpoint`}
       leaveConfirmation={LEAVE_CONFIRMATION}
+      initialDraft={getCheckpointDraft(actId)}
+      saveDraft={(draft) => void saveCheckpointDraft(actId, draft)}
       savePass={savePass}
       renderCompletion={(saved) => <CheckpointCompletion actId={actId} {...saved} />}
     />

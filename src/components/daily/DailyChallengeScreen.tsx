@@ -10,14 +10,14 @@ import { DailyCompletion } from "./DailyCompletion";
 
 const LEAVE_CONFIRMATION = {
   title: "Leave the Daily Patch?",
-  message: "The controls go back to where they started, and a new sound arrives each midnight.",
+  message: "Your controls stay where they are until a new sound arrives at midnight.",
 };
 
 /** The route's date, not the clock, decides which day the attempt belongs to. */
 export function DailyChallengeScreen({ route }: RootScreenProps<"DailyChallenge">) {
   const { date } = route.params;
   const dailyPatch = useMemo(() => generateDailyPatch(date), [date]);
-  const { recordDailyTry } = useProgressActions();
+  const { recordDailyTry, getDailyDraft, saveDailyDraft } = useProgressActions();
 
   return (
     <ChallengePlayer
@@ -26,6 +26,8 @@ export function DailyChallengeScreen({ route }: RootScreenProps<"DailyChallenge"
       overline={`${formatWeekday(date)}'s patch`}
       hasControlDescriptions
       leaveConfirmation={LEAVE_CONFIRMATION}
+      initialDraft={getDailyDraft(date)}
+      saveDraft={(draft) => void saveDailyDraft(date, draft)}
       onFailedTry={() => void recordDailyTry({ date, isPassed: false })}
       savePass={() => recordDailyTry({ date, isPassed: true })}
       renderCompletion={(result) => <DailyCompletion date={date} dailyPatch={dailyPatch} result={result} />}

@@ -4,10 +4,15 @@ import { useState } from "react";
 import { Button } from "@/src/components/ui/Button";
 import { Sheet } from "@/src/components/ui/Sheet";
 
-export type LeaveConfirmationText = { title: string; message: string };
+export type LeaveConfirmationProps = {
+  title: string;
+  message: string;
+  /** When it is set, the learner can also leave without their changes. */
+  onDiscard?: () => void;
+};
 
 /** While it is mounted, every way out of the screen asks first, Android's back button included. */
-export function LeaveConfirmation({ title, message }: LeaveConfirmationText) {
+export function LeaveConfirmation({ title, message, onDiscard }: LeaveConfirmationProps) {
   const navigation = useNavigation();
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   usePreventRemove(true, ({ data }) => setLeaveAction(data.action));
@@ -19,11 +24,16 @@ export function LeaveConfirmation({ title, message }: LeaveConfirmationText) {
     closeSheet();
     navigation.dispatch(leaveAction);
   };
+  const discardChanges = () => {
+    onDiscard?.();
+    leaveScreen();
+  };
 
   return (
     <Sheet title={title} message={message} onClose={closeSheet}>
       <Button label="Keep going" onPress={closeSheet} />
       <Button label="Leave" variant="link" onPress={leaveScreen} />
+      {onDiscard && <Button label="Discard my changes" variant="link" onPress={discardChanges} />}
     </Sheet>
   );
 }

@@ -13,7 +13,7 @@ import { Text } from "@/src/components/ui/Text";
 import { COLORS, type Palette } from "@/src/components/ui/tokens";
 import type { PlaybackAssetIds } from "@/src/hooks/useScreenPlayback";
 
-import { LeaveConfirmation, type LeaveConfirmationText } from "./LeaveConfirmation";
+import { LeaveConfirmation, type LeaveConfirmationProps } from "./LeaveConfirmation";
 
 type PlayerFrameProps = PlaybackAssetIds & {
   palette: Palette;
@@ -23,7 +23,7 @@ type PlayerFrameProps = PlaybackAssetIds & {
   /** Ends the header: a `HeartCounter` or a `HeaderStatus`. */
   status?: ReactNode;
   /** Without it, the screen can be left at once. */
-  leaveConfirmation?: LeaveConfirmationText;
+  leaveConfirmation?: LeaveConfirmationProps;
   /** One step's view. */
   children?: ReactNode;
 };

@@ -48,9 +48,19 @@ export function createLessonActions(context: ActionContext) {
     /** Every call pays XP. */
     completeLesson: ({ lessonId, isPerfect }: { lessonId: string; isPerfect: boolean }) =>
       runWrite(context, "progress", (nowMs) =>
-        commitReward(context, { type: "lessonCompleted", lessonId, isPerfect }, [
-          { type: "lessonProgress", key: lessonId, value: markComplete(getLessonProgress(lessonId), nowMs) },
-        ]),
+        commitReward(
+          context,
+          { type: "lessonCompleted", lessonId, isPerfect },
+          {
+            records: [
+              {
+                type: "lessonProgress",
+                key: lessonId,
+                value: markComplete(getLessonProgress(lessonId), nowMs),
+              },
+            ],
+          },
+        ),
       ),
   };
 }

@@ -12,6 +12,7 @@ import {
   type ReviewItem,
 } from "@/domain/sync/records";
 import type { LocalDate } from "@/domain/time";
+import { NO_CHALLENGE_DRAFTS, type ChallengeDrafts } from "@/src/storage/userDatabase";
 
 export type ProgressState = {
   totals: Totals;
@@ -26,6 +27,8 @@ export type ProgressState = {
   profile: Profile;
   /** Achievements that were unlocked on this device and have not been shown yet, oldest first. */
   uncelebratedCodes: string[];
+  /** They stay on this device. */
+  challengeDrafts: ChallengeDrafts;
 };
 
 export const INITIAL_PROGRESS_STATE: ProgressState = {
@@ -36,6 +39,7 @@ export const INITIAL_PROGRESS_STATE: ProgressState = {
   drillRounds: {},
   profile: EMPTY_PROFILE,
   uncelebratedCodes: [],
+  challengeDrafts: NO_CHALLENGE_DRAFTS,
 };
 
 /** Returns `values` itself when no record has `type`, so that its subscribers do not render. */

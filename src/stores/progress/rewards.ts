@@ -1,10 +1,9 @@
 import type { EventPayload } from "@/domain/progress/events";
 import { listXpLines } from "@/domain/progress/totals";
 import { calculateLevelProgress, sumXp, type LevelProgress, type XpLine } from "@/domain/progress/xp";
-import type { RecordContent } from "@/domain/sync/records";
 
 import type { ActionContext } from "../actionContext";
-import { commitChange } from "../commitChange";
+import { commitChange, type Change } from "../commitChange";
 
 export type Reward = {
   /** Empty for a checkpoint or a Daily Patch that had already been passed. */
@@ -15,14 +14,14 @@ export type Reward = {
   isLevelUp: boolean;
 };
 
-/** Commits an event that can pay XP, with its records. Call it inside a task. */
+/** Commits an event that can pay XP, together with `change`. Call it inside a task. */
 export async function commitReward(
   context: ActionContext,
   event: EventPayload,
-  records: RecordContent[],
+  change: Omit<Change, "events">,
 ): Promise<Reward> {
   const { totals } = context.stores.progress.getState();
-  await commitChange(context, { events: [event], records });
+  await commitChange(context, { ...change, events: [event] });
 
   const xpLines = listXpLines(totals, event);
   const earnedXp = sumXp(xpLines);

@@ -14,15 +14,13 @@ const STEP = buildMatchStep(
 );
 
 async function renderCheckpoint() {
-  jest
-    .spyOn(content, "loadCheckpoint")
-    .mockReturnValue({
-      actId: 7,
-      name: "Glass Bell",
-      description: "A bell.",
-      backingTrackAsset: "act7",
-      step: STEP,
-    });
+  jest.spyOn(content, "loadCheckpoint").mockReturnValue({
+    actId: 7,
+    name: "Glass Bell",
+    description: "A bell.",
+    backingTrackAsset: "act7",
+    step: STEP,
+  });
   const services = await renderApp("checkpoint7Open");
   await openNextItem();
   const driver = createLessonDriver(services);
@@ -71,6 +69,41 @@ it("says why a ninth route cannot be turned", async () => {
   }
 
   expect(screen.getByText(/^A patch holds 8 routes/)).toBeOnTheScreen();
+});
+
+describe("an unfinished attempt", () => {
+  it("keeps its controls when the app is killed", async () => {
+    const { services } = await renderCheckpoint();
+    await stepKnob("Sub level", "increment");
+    await relaunchApp(services);
+
+    await openNextItem();
+
+    expect(screen.getByRole("adjustable", { name: "Sub level" })).toHaveAccessibilityValue({ text: "3%" });
+  });
+
+  it("goes on counting its tries after the app is killed", async () => {
+    const { services, driver } = await renderCheckpoint();
+    await pressButton("Check");
+    await relaunchApp(services);
+    await openNextItem();
+    await driver.hearBothSounds();
+
+    await pressButton("Check");
+
+    expect(screen.getByText("Try 3")).toBeOnTheScreen();
+  });
+
+  it("starts from the init patch after it is discarded", async () => {
+    await renderCheckpoint();
+    await stepKnob("Sub level", "increment");
+    await pressButton("Close");
+    await pressButton("Discard my changes");
+
+    await openNextItem();
+
+    expect(screen.getByRole("adjustable", { name: "Sub level" })).toHaveAccessibilityValue({ text: "0%" });
+  });
 });
 
 describe("a pass", () => {

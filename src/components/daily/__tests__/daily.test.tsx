@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { getControlDefinition } from "@/domain/synth/controls";
 import { HOUR_MS } from "@/domain/time";
 import { generateDailyPatch } from "@/src/data/daily/generateDailyPatch";
-import { openTab, pressButton, shiftClock } from "@/test/renderApp";
+import { openTab, pressButton, relaunchApp, shiftClock } from "@/test/renderApp";
 import { createLessonDriver } from "@/test/renderLesson";
 import { DAILY_PATCH, openDailyPatch, passDailyPatch, renderDailyTab } from "@/test/renderPractice";
 
@@ -86,6 +86,21 @@ describe("the Daily Patch", () => {
     await pressButton("Leave");
 
     expect(screen.getByText("2 controls. 1 try so far.")).toBeOnTheScreen();
+  });
+
+  it("keeps the matched controls when the app is killed", async () => {
+    const services = await renderDailyTab();
+    const driver = createLessonDriver(services);
+    await openDailyPatch();
+    await driver.matchControls(DAILY_PATCH.step);
+    await relaunchApp(services);
+    await openTab("Daily");
+    await openDailyPatch();
+    await driver.hearBothSounds();
+
+    await pressButton("Check");
+
+    expect(screen.getByRole("heading", { name: "A match, first try" })).toBeOnTheScreen();
   });
 
   it("saves a pass again after a failed write", async () => {

@@ -12,6 +12,7 @@ const CHECKPOINT_PASS = {
 };
 const DAILY_PASS = { date: "2027-01-10", isPassed: true };
 const DAILY_FAILURE = { date: "2027-01-10", isPassed: false };
+const DRAFT = { params: CHECKPOINT_PASS.params, tryCount: 2 };
 
 describe("a checkpoint", () => {
   it("pays 50 XP and saves the learner's own patch with its act tag", async () => {
@@ -31,6 +32,14 @@ describe("a checkpoint", () => {
       reward: { earnedXp: 0 },
       preset: { name: "Soft Keys 2" },
     });
+  });
+
+  it("does not count a replay as a first try", async () => {
+    const device = await launchGuest("checkpoint2Open");
+
+    await device.stores.progressActions.passCheckpoint({ ...CHECKPOINT_PASS, isFirstTry: true });
+
+    expect(device.totals.firstTryCount).toBe(0);
   });
 
   it("saves neither the pass nor the patch when the transaction fails", async () => {
@@ -98,6 +107,45 @@ describe("the Daily Patch", () => {
     await device.stores.progressActions.recordDailyTry(DAILY_PASS);
 
     expect(device.totals.passedDates).toEqual([{ first: "2027-01-10", last: "2027-01-10" }]);
+  });
+});
+
+describe("a draft", () => {
+  it("is deleted by the pass of its own checkpoint only", async () => {
+    const device = await launchGuest("checkpoint2Open");
+    await device.stores.progressActions.saveCheckpointDraft(1, DRAFT);
+    await device.stores.progressActions.saveCheckpointDraft(2, DRAFT);
+    await device.stores.progressActions.passCheckpoint(CHECKPOINT_PASS);
+
+    await device.launch();
+
+    expect(device.progress.challengeDrafts.checkpoints).toEqual({ 2: DRAFT });
+  });
+
+  it("is deleted by the pass of the Daily Patch", async () => {
+    const { progressActions } = (await launchGuest()).stores;
+    await progressActions.saveDailyDraft("2027-01-10", DRAFT);
+
+    await progressActions.recordDailyTry(DAILY_PASS);
+
+    expect(progressActions.getDailyDraft("2027-01-10")).toBeUndefined();
+  });
+
+  it("does not apply to the next day's Daily Patch", async () => {
+    const { progressActions } = (await launchGuest()).stores;
+
+    await progressActions.saveDailyDraft("2027-01-10", DRAFT);
+
+    expect(progressActions.getDailyDraft("2027-01-11")).toBeUndefined();
+  });
+
+  it("follows a guest into the account", async () => {
+    const device = await launchGuest();
+    await device.stores.progressActions.saveCheckpointDraft(1, DRAFT);
+
+    await device.signIn();
+
+    expect(device.stores.progressActions.getCheckpointDraft(1)).toEqual(DRAFT);
   });
 });
 
