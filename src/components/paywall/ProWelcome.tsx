@@ -4,6 +4,7 @@ import { CompletionView } from "@/src/components/completion/CompletionView";
 import { Card } from "@/src/components/ui/Card";
 import { DRAWINGS } from "@/src/components/ui/line-art/drawings";
 import { getModule } from "@/src/data/course/course";
+import { useCourseAccess } from "@/src/hooks/useAccess";
 import { useEntitlement } from "@/src/hooks/useEntitlement";
 import type { PaywallDestination } from "@/src/navigation/routes";
 
@@ -21,12 +22,17 @@ export function ProWelcome({ isRestored, destination }: ProWelcomeProps) {
   const navigation = useNavigation();
   const { summary } = describeSubscription(useEntitlement(), { isPro: true });
 
-  const primaryAction = destination
-    ? {
-        label: `Continue to ${describeDestination(destination)}`,
-        onPress: () => navigation.dispatch(StackActions.replace(destination.name, destination.params)),
-      }
-    : { label: "Continue", onPress: navigation.goBack };
+  const { getCheckpointState } = useCourseAccess();
+  // The Pro lock hides the order lock, so a tapped checkpoint can still be locked after the purchase.
+  const isDestinationLocked =
+    destination?.name === "Checkpoint" && getCheckpointState(destination.params.actId) === "orderLocked";
+  const primaryAction =
+    destination && !isDestinationLocked
+      ? {
+          label: `Continue to ${describeDestination(destination)}`,
+          onPress: () => navigation.dispatch(StackActions.replace(destination.name, destination.params)),
+        }
+      : { label: "Continue", onPress: navigation.goBack };
 
   return (
     <CompletionView

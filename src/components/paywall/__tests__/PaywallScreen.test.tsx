@@ -1,7 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
+import { DAY_MS, formatTimestamp } from "@/domain/time";
 import { EMAIL, findHeading, openAccount, renderSignedIn, signInWithEmail } from "@/test/renderAccount";
-import { advanceTimers, pressButton, pressByRole, renderApp, type TestServices } from "@/test/renderApp";
+import {
+  advanceTimers,
+  pressButton,
+  pressByRole,
+  renderApp,
+  shiftClock,
+  type TestServices,
+} from "@/test/renderApp";
 
 async function renderPaywall(prepareServices?: (services: TestServices) => void) {
   const services = await renderApp("newGuest");
@@ -33,6 +41,31 @@ it("loads the plans when the connection returns", async () => {
   network.setOnline(true);
 
   expect(await screen.findByRole("button", { name: "Start free trial" })).toBeOnTheScreen();
+});
+
+describe("after a purchase from a checkpoint's tile", () => {
+  async function purchaseFromCheckpoint(learner) {
+    await renderApp(learner);
+    await pressButton(/^Checkpoint, Soft Keys/);
+    await pressButton("Start free trial");
+    await findHeading("Welcome to Pro");
+  }
+
+  it("returns to the tile when its modules are unfinished", async () => {
+    await purchaseFromCheckpoint("newGuest");
+
+    await pressButton("Continue");
+
+    expect(screen.getByRole("button", { name: "Checkpoint, Soft Keys, locked" })).toBeOnTheScreen();
+  });
+
+  it("opens the checkpoint when its modules are complete", async () => {
+    await purchaseFromCheckpoint({ lessonCount: 20, isCheckpointOpen: true });
+
+    await pressButton("Continue to the checkpoint");
+
+    expect(await findHeading("Build the Soft Keys")).toBeOnTheScreen();
+  });
 });
 
 it("buys the selected plan", async () => {
@@ -113,4 +146,21 @@ it("sends a receipt that arrived offline when the connection returns", async () 
   await advanceTimers();
 
   expect(api.findAccount(EMAIL)?.entitlement.status).toBe("active");
+});
+
+/** Play renews a subscription without an update event. */
+async function renewSilently({ billing, clock }: TestServices, dayCount: number) {
+  const purchase = await billing.getEntitlement();
+  const currentPeriodEnd = formatTimestamp(clock.getTimeMs() + dayCount * DAY_MS);
+  const entitlement = { ...purchase.entitlement, currentPeriodEnd };
+  jest.spyOn(billing, "getEntitlement").mockResolvedValue({ ...purchase, entitlement });
+}
+
+it("keeps Pro when a guest's subscription renews while the app is open", async () => {
+  const services = await renderApp({ isPro: true });
+  await renewSilently(services, 730);
+
+  await shiftClock(services, 366 * DAY_MS);
+
+  expect(await screen.findByRole("button", { name: "Unlimited hearts" })).toBeOnTheScreen();
 });
