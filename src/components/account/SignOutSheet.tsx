@@ -1,16 +1,21 @@
 import { useState } from "react";
+import { useStore } from "zustand";
 
+import { Notice } from "@/src/components/playback/Notice";
 import { Button } from "@/src/components/ui/Button";
 import { formatCount } from "@/src/components/ui/formatting";
 import { IconCircle } from "@/src/components/ui/IconCircle";
 import { Sheet } from "@/src/components/ui/Sheet";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useFreePlayEditor } from "@/src/hooks/useFreePlayEditor";
 import { useRequest } from "@/src/hooks/useRequest";
 import { useSessionActions } from "@/src/hooks/useSession";
+import { selectIsEdited } from "@/src/stores/free-play/freePlayEditor";
 
 /** Asks a second time when signing out would discard changes that did not sync. */
 export function SignOutSheet({ onClose }: { onClose: () => void }) {
   const { signOut } = useSessionActions();
+  const hasUnsavedEdit = useStore(useFreePlayEditor().store, selectIsEdited);
   const [unsyncedCount, setUnsyncedCount] = useState(0);
   const warning = `${formatCount(unsyncedCount, "change hasn't", "changes haven't")} synced`;
   useAnnouncement(unsyncedCount > 0 ? warning : undefined);
@@ -30,6 +35,13 @@ export function SignOutSheet({ onClose }: { onClose: () => void }) {
         illustration={<IconCircle icon="right-from-bracket" size={56} />}
         onClose={onClose}
       >
+        {hasUnsavedEdit && (
+          <Notice
+            icon="sliders"
+            title="Free Play has an unsaved edit"
+            message="Only saved patches sync. Save it first to keep it."
+          />
+        )}
         <Button
           label="Sync and sign out"
           isBusy={isPending}

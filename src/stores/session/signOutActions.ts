@@ -29,8 +29,12 @@ export function createSignOutActions(context: ActionContext) {
       }
 
       // Sign-out must work offline. The device forgets the token either way, and the server's session expires.
-      if (await services.network.isOnline()) await services.apiClient.signOut().catch(() => {});
-      return (await removeUser()) ? { outcome: "signedOut" } : null;
+      const isOnline = await services.network.isOnline();
+      const serverRequest = isOnline ? services.apiClient.signOut().catch(() => {}) : undefined;
+      // The removal does not wait for the response, because it would discard a change made in the meantime.
+      const isRemoved = await removeUser();
+      await serverRequest;
+      return isRemoved ? { outcome: "signedOut" } : null;
     },
 
     /** Rejects with an `ApiError`, and deletes nothing, when the server does not confirm. */

@@ -221,6 +221,17 @@ describe("the account", () => {
     expect(push).toMatchObject({ scheduledTimes: ["08:00"], reminderTime: null });
   });
 
+  it("warns that sign-out loses an unsaved Free Play edit", async () => {
+    await renderSignedIn();
+    await openTab("Free Play");
+    await stepKnob("Sub level", "increment");
+    await openAccount();
+
+    await pressButton(/^Sign out,/);
+
+    expect(screen.getByText("Free Play has an unsaved edit")).toBeOnTheScreen();
+  });
+
   it("signs out with unsynced changes only after a second confirmation", async () => {
     await renderAccount({ isOnline: false });
     await pressButton(/^Sign out,/);

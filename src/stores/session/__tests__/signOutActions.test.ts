@@ -38,6 +38,17 @@ describe("sign-out", () => {
     expect(device.api.requests.at(-1)).toBe("POST /auth/sign-out");
   });
 
+  it("removes the user before the server answers", async () => {
+    const device = await launchSignedIn();
+    const sessionChange = new Promise((resolve) => device.stores.session.subscribe(resolve));
+    jest.spyOn(device.apiClient, "signOut").mockReturnValue(new Promise(() => {}));
+
+    void device.stores.sessionActions.signOut();
+    await sessionChange;
+
+    expect(device.session.status).toBe("signedOut");
+  });
+
   it("asks before it discards an unsynced change", async () => {
     const device = await launchWithOfflineChange();
 
