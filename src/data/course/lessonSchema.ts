@@ -165,7 +165,15 @@ export const checkpointSchema = z
     tolerance: toleranceSchema,
     explanation: textSchema,
   })
-  .refine(({ tolerance, gradedControls }) => hasOnlyKeys(tolerance, gradedControls), UNUSED_TOLERANCE_ISSUE);
+  .refine(({ tolerance, gradedControls }) => hasOnlyKeys(tolerance, gradedControls), UNUSED_TOLERANCE_ISSUE)
+  // The init patch is not synced, and a free rate near the target's division would pass.
+  .refine(
+    ({ targetPatch, gradedControls }) => !targetPatch?.lfo?.sync || gradedControls.includes("lfo.sync"),
+    {
+      path: ["gradedControls"],
+      error: "gradedControls must include lfo.sync when targetPatch.lfo.sync is true",
+    },
+  );
 
 export type StepFile = z.infer<typeof stepSchema>;
 export type LessonFile = z.infer<typeof lessonSchema>;

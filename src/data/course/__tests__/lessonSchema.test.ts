@@ -1,6 +1,7 @@
+import wobbleBassFile from "@/content/checkpoints/act-3.json";
 import { buildLessonFile, IDENTIFY_FIELDS, MATCH_FIELDS } from "@/test/builders/lessonFiles";
 
-import { lessonSchema } from "../lessonSchema";
+import { checkpointSchema, lessonSchema } from "../lessonSchema";
 import { parseContent } from "../parseContent";
 
 function parseLesson(steps, overrides) {
@@ -48,5 +49,13 @@ it("rejects a repeated step id", () => {
 it("rejects a choice that the selector does not have", () => {
   expect(() => parseLesson([{}], { choices: { "filter.type": ["lp", "notch"] } })).toThrow(
     'choices: filter.type must be one of lp, hp, bp, got "notch"',
+  );
+});
+
+it("rejects a checkpoint that grades a synced rate without lfo.sync", () => {
+  const file = { ...wobbleBassFile, gradedControls: ["lfo.rateHz"], tolerance: {} };
+
+  expect(() => parseContent(checkpointSchema, file, "act-3.json")).toThrow(
+    "gradedControls must include lfo.sync",
   );
 });
