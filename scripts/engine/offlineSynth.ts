@@ -37,7 +37,7 @@ function assertSampleRate(sampleRateHz: number): void {
   );
 }
 
-export function createOfflineSynth(options: OfflineSynthOptions = {}): OfflineSynth {
+function createOfflineSynth(options: OfflineSynthOptions = {}): OfflineSynth {
   const core = getWasmCore();
   const { seed = 0, callbackFrameCount = core.getMaxFrameCount(), outputLatencySeconds = 0 } = options;
   let { sampleRateHz = 48000 } = options;
@@ -52,7 +52,7 @@ export function createOfflineSynth(options: OfflineSynthOptions = {}): OfflineSy
     return address;
   }
 
-  function render(seconds: number): StereoAudio {
+  function renderSeconds(seconds: number): StereoAudio {
     const audio = createSilence(seconds, sampleRateHz);
     for (let offset = 0; offset < audio.left.length; offset += callbackFrameCount) {
       const frameCount = Math.min(callbackFrameCount, audio.left.length - offset);
@@ -90,7 +90,7 @@ export function createOfflineSynth(options: OfflineSynthOptions = {}): OfflineSy
 
   return {
     ...synthEngine,
-    render,
+    render: renderSeconds,
     skipFrames: renderCallback,
     advanceClock(seconds) {
       clockSeconds += seconds;

@@ -7,8 +7,8 @@ import { sliceAudio, type StereoAudio } from "@/scripts/audio/stereoAudio";
 
 import {
   EIGHT_NOTES,
-  press,
-  release,
+  startNotes,
+  stopNotes,
   renderSteps,
   route,
   SINE,
@@ -39,7 +39,7 @@ function measureClick(audio: StereoAudio): number {
 }
 
 function renderChange(patch, ...change: Step[]) {
-  return renderSteps(patch, [press(NOTE), CHANGE_SECONDS, ...change, 1]);
+  return renderSteps(patch, [startNotes(NOTE), CHANGE_SECONDS, ...change, 1]);
 }
 
 it("measures a note that is cut off as a click", () => {
@@ -109,15 +109,15 @@ describe.each(["poly", "mono", "legato"])("in %s mode", (mode) => {
 
   it.each([
     ["retriggering a held note softly", [(synth) => synth.startNote(NOTE, 0.2)]],
-    ["retriggering a note in its release", [release(NOTE), 0.1, press(NOTE)]],
-    ["an overlapping note", [press(NOTE + 7)]],
+    ["retriggering a note in its release", [stopNotes(NOTE), 0.1, startNotes(NOTE)]],
+    ["an overlapping note", [startNotes(NOTE + 7)]],
   ])("%s does not click", (_name, steps) => {
     expect(measureClick(renderChange(patch, ...steps))).toBeLessThan(CLICK_LIMIT);
   });
 });
 
 it("steals a voice without a click", () => {
-  expect(measureClick(renderChange(SINE, press(...EIGHT_NOTES)))).toBeLessThan(CLICK_LIMIT / 8);
+  expect(measureClick(renderChange(SINE, startNotes(...EIGHT_NOTES)))).toBeLessThan(CLICK_LIMIT / 8);
 });
 
 it("resets the effects without a click", () => {

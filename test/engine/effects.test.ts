@@ -5,8 +5,8 @@ import { sliceAudio } from "@/scripts/audio/stereoAudio";
 import {
   A6,
   NOISE,
-  press,
-  release,
+  startNotes,
+  stopNotes,
   renderNote,
   renderSpectrum,
   renderSteps,
@@ -167,7 +167,7 @@ describe.each([0.3, 2, 10])("reverb of %d s", (decaySeconds) => {
 });
 
 describe("switching from sound A to sound B", () => {
-  const PLAY_A = [press(A6), 0.5, release(A6), 0.2];
+  const PLAY_A = [startNotes(A6), 0.5, stopNotes(A6), 0.2];
 
   it("lets the tails ring on without a reset", () => {
     const audio = renderSteps({ fx: ECHO_AND_HALL }, [
@@ -186,7 +186,7 @@ describe("switching from sound A to sound B", () => {
   });
 
   it("leaves none of A's harmonics in the echoes of a note held across the switch", () => {
-    const steps = [press(57), 0.5, switchPatch({ ...SINE, fx: ECHO_AND_HALL }), resetEffects, 0.75];
+    const steps = [startNotes(57), 0.5, switchPatch({ ...SINE, fx: ECHO_AND_HALL }), resetEffects, 0.75];
 
     const spectrum = analyzeSpectrum(renderSteps({ fx: ECHO_AND_HALL }, steps));
 
@@ -195,7 +195,7 @@ describe("switching from sound A to sound B", () => {
 
   it("echoes B's notes after a reset", () => {
     const patch = { ...BLIP, fx: { delay: { on: true, feedback: 0 } } };
-    const blip = [press(A6), 0.01, release(A6), 0.09];
+    const blip = [startNotes(A6), 0.01, stopNotes(A6), 0.09];
 
     expect(listOnsetSeconds(renderSteps(patch, [...blip, resetEffects, 0.1, ...blip, 1]))).toEqual([
       0, 0.2, 0.5,

@@ -65,17 +65,17 @@ it("takes the filter envelope through its four stages on time", () => {
 });
 
 it("matches the curve that the app plots", () => {
-  const hundredths = (min, max) => fc.integer({ min, max }).map((value) => value / 100);
+  const generateHundredths = (min, max) => fc.integer({ min, max }).map((value) => value / 100);
   const envelopes = fc.record({
-    a: hundredths(10, 40),
-    d: hundredths(20, 40),
-    s: hundredths(5, 100),
-    r: hundredths(20, 60),
+    a: generateHundredths(10, 40),
+    d: generateHundredths(20, 40),
+    s: generateHundredths(5, 100),
+    r: generateHundredths(20, 60),
   });
   const property = fc.property(
     envelopes,
-    hundredths(5, 80),
-    hundredths(1, 99),
+    generateHundredths(5, 80),
+    generateHundredths(1, 99),
     (envelope, holdSeconds, progress) => {
       const levels = renderLevels(envelope, holdSeconds, 1.5);
 

@@ -9,7 +9,7 @@ import {
 } from "@/domain/synth/patchParams";
 import { sliceAudio } from "@/scripts/audio/stereoAudio";
 
-import { A6, press, release, renderNote, renderSteps, route, SINE } from "./support/renderNote";
+import { A6, startNotes, stopNotes, renderNote, renderSteps, route, SINE } from "./support/renderNote";
 import {
   calculateErrorPercent,
   listCycles,
@@ -65,11 +65,11 @@ describe("LFO", () => {
 
   it("restarts with each note", () => {
     const audio = renderSteps({ ...VIBRATO, lfo: { rateHz: 1 } }, [
-      press(80),
+      startNotes(80),
       0.3,
-      release(80),
+      stopNotes(80),
       0.1,
-      press(90),
+      startNotes(90),
       1,
     ]);
 
@@ -89,7 +89,7 @@ describe("LFO", () => {
     } as const;
     const startSequence = (synth) => synth.startSequence({ tempoBpm: 150, lengthBeats: 4, notes: [] });
 
-    const audio = renderSteps(patch, [startSequence, press(A6), 1 + division.beatsPerCycle]);
+    const audio = renderSteps(patch, [startSequence, startNotes(A6), 1 + division.beatsPerCycle]);
 
     expect(calculateErrorPercent(measureVibratoRateHz(audio), 2.5 / division.beatsPerCycle)).toBeLessThan(1);
   });
@@ -98,7 +98,7 @@ describe("LFO", () => {
     const patch = { ...VIBRATO, lfo: { rateHz: 1, sync: true } };
     const startSequence = (synth) => synth.startSequence({ tempoBpm: 120, lengthBeats: 4, notes: [] });
 
-    const audio = renderSteps(patch, [startSequence, 0.4, press(90), 1]);
+    const audio = renderSteps(patch, [startSequence, 0.4, startNotes(90), 1]);
 
     expect(measurePitches(audio, [0.75, 1.25])).toEqual([89, 91]);
   });

@@ -2,11 +2,11 @@ import { WAVETABLES } from "@/domain/synth/patchParams";
 import { measurePeak, measureRms } from "@/scripts/audio/levels";
 import { getWavetableCycle } from "@/src/data/wavetableCycles";
 
-import { A3, press, readAfterSteps, renderNote, SINE } from "./support/renderNote";
+import { A3, startNotes, readAfterSteps, renderNote, SINE } from "./support/renderNote";
 import { LATENCY_FRAMES } from "./support/waveform";
 
 function readScope(patch, noteNumber: number, seconds: number) {
-  return readAfterSteps(patch, [press(noteNumber), seconds], (synth) => synth.getScopeSamples());
+  return readAfterSteps(patch, [startNotes(noteNumber), seconds], (synth) => synth.getScopeSamples());
 }
 
 describe("oscilloscope", () => {
@@ -43,7 +43,7 @@ describe("spectrum", () => {
   });
 
   it("shows a 988 Hz sine at its level in band 18 only", () => {
-    const levelsDb = readAfterSteps(SINE, [press(83), 0.5], (synth) => synth.getSpectrum());
+    const levelsDb = readAfterSteps(SINE, [startNotes(83), 0.5], (synth) => synth.getSpectrum());
 
     expect([...levelsDb.entries()].filter(([, levelDb]) => levelDb > -60)).toEqual([
       [18, expect.closeTo(-19.4, 0)],

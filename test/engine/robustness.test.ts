@@ -9,9 +9,9 @@ import { renderSequence } from "@/scripts/engine/renderOffline";
 import {
   A3,
   EIGHT_NOTES,
-  press,
+  startNotes,
   readAfterSteps,
-  release,
+  stopNotes,
   renderSteps,
   SINE,
   switchPatch,
@@ -56,7 +56,7 @@ describe("callback size", () => {
 
 function measureCallEffect(call: Step, equivalentCall: Step = () => {}): number {
   const [audio, expectedAudio] = [call, equivalentCall].map((step) =>
-    renderSteps({}, [press(A3), 0.05, step, 0.2]),
+    renderSteps({}, [startNotes(A3), 0.05, step, 0.2]),
   );
   return measureLargestDifference(audio, expectedAudio);
 }
@@ -69,8 +69,8 @@ describe.each([NaN, Infinity, -Infinity])("%d", (value) => {
     ["a route amount", (synth) => synth.setParameter("mod.lfo.pitch", value)],
     ["a patch field", switchPatch({ ...SINE, gainDb: value })],
     ["the output gain", (synth) => synth.setOutputGainDb(value)],
-    ["a note to start", press(value)],
-    ["a note to stop", release(value)],
+    ["a note to start", startNotes(value)],
+    ["a note to stop", stopNotes(value)],
     ["a velocity", (synth) => synth.startNote(60, value)],
     ["a tempo", (synth) => synth.startSequence({ ...sequence, tempoBpm: value })],
     ["a sequence length", (synth) => synth.startSequence({ ...sequence, lengthBeats: value })],
@@ -106,9 +106,9 @@ describe("an argument out of range", () => {
   });
 
   it.each<[string, Step]>([
-    ["note -1", press(-1)],
-    ["note 128", press(128)],
-    ["note 60.5", press(60.5)],
+    ["note -1", startNotes(-1)],
+    ["note 128", startNotes(128)],
+    ["note 60.5", startNotes(60.5)],
     ["an unknown wavetable", (synth) => synth.setParameter("osc1.wavetable", "banjo")],
     ["an output gain above 0 dB", (synth) => synth.setOutputGainDb(40)],
   ])("changes nothing: %s", (_name, call) => {
@@ -132,21 +132,21 @@ it("plays the longest sequence at the highest tempo and goes silent afterwards",
 });
 
 it("keeps the last value of a flood of knob moves", () => {
-  const flood = (synth) => {
+  const floodQueue = (synth) => {
     for (let cutoffHz = 20000; cutoffHz >= 300; cutoffHz--) synth.setParameter("filter.cutoffHz", cutoffHz);
   };
 
-  expect(measureCallEffect(flood, switchPatch({ filter: { cutoffHz: 300 } }))).toBe(0);
+  expect(measureCallEffect(floodQueue, switchPatch({ filter: { cutoffHz: 300 } }))).toBe(0);
 });
 
 it("lowers the output by its output gain", () => {
   expect(
-    measureLevelDb(renderSteps({}, [press(A3), (synth) => synth.setOutputGainDb(-12), 1]), 0.2),
+    measureLevelDb(renderSteps({}, [startNotes(A3), (synth) => synth.setOutputGainDb(-12), 1]), 0.2),
   ).toBeCloseTo(-34, 0);
 });
 
 it("keeps a held note in tune across a change of sample rate", () => {
-  const audio = readAfterSteps(SINE, [press(A3), 0.1, (synth) => synth.setSampleRate(44100)], (synth) =>
+  const audio = readAfterSteps(SINE, [startNotes(A3), 0.1, (synth) => synth.setSampleRate(44100)], (synth) =>
     synth.render(1),
   );
 
@@ -159,7 +159,7 @@ describe("after the output was stopped for a second", () => {
 
   it("plays no release or effect tail from before the stop", () => {
     const audio = renderSteps(LONG_TAILS, [
-      press(A3),
+      startNotes(A3),
       0.5,
       (synth) => synth.stopAllNotes(),
       stopForOneSecond,
@@ -170,22 +170,25 @@ describe("after the output was stopped for a second", () => {
   });
 
   it("plays a note that is still held", () => {
-    expect(measureLevelDb(renderSteps({}, [press(A3), 0.5, stopForOneSecond, 0.5]), 0.6)).toBeCloseTo(-22, 0);
+    expect(measureLevelDb(renderSteps({}, [startNotes(A3), 0.5, stopForOneSecond, 0.5]), 0.6)).toBeCloseTo(
+      -22,
+      0,
+    );
   });
 
   it("plays a note that was tapped during the stop", () => {
-    const audio = renderSteps({}, [0.5, press(69), release(69), stopForOneSecond, 0.1]);
+    const audio = renderSteps({}, [0.5, startNotes(69), stopNotes(69), stopForOneSecond, 0.1]);
 
     expect(measureLevelDb(audio, 0.51, 0.55)).toBeCloseTo(-22, 0);
   });
 });
 
 describe("idle time", () => {
-  const PLAY_NOTE = [press(A3), 0.1, release(A3)];
+  const PLAY_NOTE = [startNotes(A3), 0.1, stopNotes(A3)];
 
   it.each<[string, object, Step[]]>([
-    ["a note is held", {}, [press(A3), 2]],
-    ["a note waits to be rendered", {}, [2, press(A3)]],
+    ["a note is held", {}, [startNotes(A3), 2]],
+    ["a note waits to be rendered", {}, [2, startNotes(A3)]],
     ["an echo is still to come", { fx: { delay: { on: true, timeSeconds: 1 } } }, [...PLAY_NOTE, 0.8]],
     [
       "a sequence rests",

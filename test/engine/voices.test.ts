@@ -3,8 +3,8 @@ import { sliceAudio } from "@/scripts/audio/stereoAudio";
 import {
   convertNoteToHz,
   EIGHT_NOTES,
-  press,
-  release,
+  startNotes,
+  stopNotes,
   renderSteps,
   SINE,
   switchPatch,
@@ -27,17 +27,17 @@ function listSoundingNotes(patch, steps: Step[]): number[] {
 
 describe("poly mode", () => {
   it("plays eight notes at once", () => {
-    expect(listSoundingNotes(SINE, [press(...EIGHT_NOTES)])).toEqual([48, 52, 55, 59, 62, 64, 67, 71]);
+    expect(listSoundingNotes(SINE, [startNotes(...EIGHT_NOTES)])).toEqual([48, 52, 55, 59, 62, 64, 67, 71]);
   });
 
   it("steals the oldest held voice for a ninth note", () => {
-    expect(listSoundingNotes(SINE, [press(...EIGHT_NOTES), 0.1, press(80)])).toEqual([
+    expect(listSoundingNotes(SINE, [startNotes(...EIGHT_NOTES), 0.1, startNotes(80)])).toEqual([
       52, 55, 59, 62, 64, 67, 71, 80,
     ]);
   });
 
   it("steals a released voice before a held one", () => {
-    const steps = [press(...EIGHT_NOTES), 0.1, release(59), 0.1, press(80)];
+    const steps = [startNotes(...EIGHT_NOTES), 0.1, stopNotes(59), 0.1, startNotes(80)];
 
     expect(listSoundingNotes({ ...SINE, ampEnv: { r: 10 } }, steps)).toEqual([
       48, 52, 55, 62, 64, 67, 71, 80,
@@ -45,51 +45,58 @@ describe("poly mode", () => {
   });
 
   it("stops a note that was pressed twice with one release", () => {
-    expect(listSoundingNotes(SINE, [press(48, 55), 0.1, press(55), 0.1, release(55)])).toEqual([48]);
+    expect(listSoundingNotes(SINE, [startNotes(48, 55), 0.1, startNotes(55), 0.1, stopNotes(55)])).toEqual([
+      48,
+    ]);
   });
 
   it("keeps an eight-note chord of the init patch below the limiter", () => {
-    expect(measureStereoPeak(renderSteps({}, [press(...EIGHT_NOTES), 5]))).toBeLessThan(0.88);
+    expect(measureStereoPeak(renderSteps({}, [startNotes(...EIGHT_NOTES), 5]))).toBeLessThan(0.88);
   });
 
   it("sounds a note that was released before it was rendered for 50 ms", () => {
-    expect(measureLevelDb(renderSteps({}, [press(69), release(69), 0.1]), 0.01, 0.05)).toBeCloseTo(-22, 0);
+    expect(measureLevelDb(renderSteps({}, [startNotes(69), stopNotes(69), 0.1]), 0.01, 0.05)).toBeCloseTo(
+      -22,
+      0,
+    );
   });
 
   it("drops a note that has not sounded when all notes stop", () => {
-    expect(measureStereoPeak(renderSteps({}, [press(69), (synth) => synth.stopAllNotes(), 0.1]))).toBe(0);
+    expect(measureStereoPeak(renderSteps({}, [startNotes(69), (synth) => synth.stopAllNotes(), 0.1]))).toBe(
+      0,
+    );
   });
 });
 
 describe.each(["mono", "legato"])("%s mode", (mode) => {
   it("plays only the last note", () => {
-    expect(listSoundingNotes(createSinePatch(mode), [press(64), 0.1, press(48), 0.1, press(55)])).toEqual([
-      55,
-    ]);
+    expect(
+      listSoundingNotes(createSinePatch(mode), [startNotes(64), 0.1, startNotes(48), 0.1, startNotes(55)]),
+    ).toEqual([55]);
   });
 
   it("returns to the note that is still held", () => {
-    expect(listSoundingNotes(createSinePatch(mode), [press(64), 0.1, press(48), 0.1, release(48)])).toEqual([
-      64,
-    ]);
+    expect(
+      listSoundingNotes(createSinePatch(mode), [startNotes(64), 0.1, startNotes(48), 0.1, stopNotes(48)]),
+    ).toEqual([64]);
   });
 
   it("keeps the last note in the tail of a released chord", () => {
     const patch = { ...createSinePatch(mode), ampEnv: { r: 10 } };
 
-    expect(listSoundingNotes(patch, [press(48, 55, 64), 0.1, release(64, 55, 48)])).toEqual([64]);
+    expect(listSoundingNotes(patch, [startNotes(48, 55, 64), 0.1, stopNotes(64, 55, 48)])).toEqual([64]);
   });
 
   it("thins a held chord to its last note when it is selected", () => {
-    expect(listSoundingNotes(SINE, [press(48, 55, 64), 0.1, switchPatch(createSinePatch(mode))])).toEqual([
-      64,
-    ]);
+    expect(
+      listSoundingNotes(SINE, [startNotes(48, 55, 64), 0.1, switchPatch(createSinePatch(mode))]),
+    ).toEqual([64]);
   });
 
   it("gives a held chord back to poly mode", () => {
-    expect(listSoundingNotes(createSinePatch(mode), [press(48, 55, 64), 0.1, switchPatch(SINE)])).toEqual([
-      48, 55, 64,
-    ]);
+    expect(
+      listSoundingNotes(createSinePatch(mode), [startNotes(48, 55, 64), 0.1, switchPatch(SINE)]),
+    ).toEqual([48, 55, 64]);
   });
 });
 
@@ -99,15 +106,20 @@ it.each([
 ])("starts an overlapping note in %s mode at %d dBFS, after a decay to a quarter", (mode, expectedDb) => {
   const patch = { ...createSinePatch(mode), ampEnv: { d: 2, s: 0.25 } };
 
-  expect(measureLevelDb(renderSteps(patch, [press(81), 2, press(93), 0.1]), 2.012, 2.03)).toBeCloseTo(
-    expectedDb,
-    0,
-  );
+  expect(
+    measureLevelDb(renderSteps(patch, [startNotes(81), 2, startNotes(93), 0.1]), 2.012, 2.03),
+  ).toBeCloseTo(expectedDb, 0);
 });
 
 describe("glide", () => {
   it.each(["poly", "mono", "legato"])("moves evenly in pitch and arrives on time in %s mode", (mode) => {
-    const audio = renderSteps(createSinePatch(mode, 0.4), [press(80), 0.2, press(92), release(80), 1]);
+    const audio = renderSteps(createSinePatch(mode, 0.4), [
+      startNotes(80),
+      0.2,
+      startNotes(92),
+      stopNotes(80),
+      1,
+    ]);
 
     expect(measurePitches(audio, [0.3, 0.4, 0.6, 0.9])).toEqual(
       [83, 86, 92, 92].map((pitch) => expect.closeTo(pitch, 0)),
@@ -118,7 +130,14 @@ describe("glide", () => {
     ["mono", 86],
     ["legato", 92],
   ])("takes a detached note in %s mode to pitch %d in half the glide time", (mode, expectedPitch) => {
-    const audio = renderSteps(createSinePatch(mode, 0.4), [press(80), 0.1, release(80), 0.1, press(92), 1]);
+    const audio = renderSteps(createSinePatch(mode, 0.4), [
+      startNotes(80),
+      0.1,
+      stopNotes(80),
+      0.1,
+      startNotes(92),
+      1,
+    ]);
 
     expect(measurePitches(audio, [0.4])[0]).toBeCloseTo(expectedPitch, 0);
   });
@@ -126,7 +145,7 @@ describe("glide", () => {
 
 it.each(["poly", "mono", "legato"])("is silent after all notes stop in %s mode", (mode) => {
   const audio = renderSteps(createSinePatch(mode), [
-    press(...EIGHT_NOTES),
+    startNotes(...EIGHT_NOTES),
     0.1,
     (synth) => synth.stopAllNotes(),
     1,

@@ -159,7 +159,7 @@ describe("the callback", () => {
   ])("redirects the form %s to the app link", async (body, expectedFragment) => {
     const headers = { "Content-Type": "application/x-www-form-urlencoded" };
 
-    const response = await server.send("/auth/apple/callback", { method: "POST", headers, body });
+    const response = await server.sendRequest("/auth/apple/callback", { method: "POST", headers, body });
 
     expect([response.status, response.headers.get("Location")]).toEqual([
       303,

@@ -18,7 +18,7 @@ it.each([
   ["POST", "/auth/sign-out"],
   ["DELETE", "/account"],
 ])("refuses %s %s without a token", async (method, path) => {
-  expect(getOutcome(await server.send(path, { method }))).toBe("401 unauthorized");
+  expect(getOutcome(await server.sendRequest(path, { method }))).toBe("401 unauthorized");
 });
 
 it("refuses an unknown token", async () => {

@@ -41,7 +41,9 @@ describe("on a database that does not exist yet", async () => {
   });
 
   it("lets the browser preview read an error response", async () => {
-    const { status, headers } = await client.send("/sync", { headers: { Origin: "http://localhost:8081" } });
+    const { status, headers } = await client.sendRequest("/sync", {
+      headers: { Origin: "http://localhost:8081" },
+    });
 
     expect([status, headers.get("Access-Control-Allow-Origin")]).toEqual([401, "*"]);
   });

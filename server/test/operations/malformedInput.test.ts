@@ -81,7 +81,9 @@ it.each([
       /\w{8}(-\w{4}){3}-\w{12}/g,
       () => randomUUID(),
     );
-    expect((await learner.send("/sync", { method: "POST", body })).body.results).toHaveLength(entries.length);
+    expect((await learner.sendRequest("/sync", { method: "POST", body })).body.results).toHaveLength(
+      entries.length,
+    );
   }
 });
 
@@ -119,7 +121,7 @@ it("has no server error for arbitrary bytes under any content type", async () =>
   const learner = await server.signIn();
 
   const property = fc.asyncProperty(requestArbitrary, async ({ path, body, contentType }) => {
-    const { status } = await learner.send(path, {
+    const { status } = await learner.sendRequest(path, {
       method: "POST",
       body,
       headers: { "Content-Type": contentType },

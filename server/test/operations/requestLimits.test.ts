@@ -14,7 +14,7 @@ const server = await setUpServer();
 
 async function pushText(body: string, headers = {}) {
   const learner = await server.signIn();
-  return getOutcome(await learner.send("/sync", { method: "POST", body, headers }));
+  return getOutcome(await learner.sendRequest("/sync", { method: "POST", body, headers }));
 }
 
 /** Returns the status of the response to a request whose body never ends. */

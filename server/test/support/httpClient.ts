@@ -2,7 +2,7 @@ export type HttpResponse = { status: number; headers: Headers; body: any };
 
 /** Sends JSON, and parses the response when it is JSON. It follows no redirect and throws for no status. */
 export function createHttpClient(baseUrl: string, defaultHeaders: Record<string, string> = {}) {
-  async function send(path: string, init: RequestInit): Promise<HttpResponse> {
+  async function sendRequest(path: string, init: RequestInit): Promise<HttpResponse> {
     const headers = { "Content-Type": "application/json", ...defaultHeaders, ...init.headers };
     const response = await fetch(baseUrl + path, { ...init, headers, redirect: "manual" });
     const isJson = response.headers.get("Content-Type")?.includes("json");
@@ -11,10 +11,10 @@ export function createHttpClient(baseUrl: string, defaultHeaders: Record<string,
   }
 
   return {
-    send,
-    get: (path: string) => send(path, { method: "GET" }),
-    post: (path: string, body?: unknown) => send(path, { method: "POST", body: JSON.stringify(body) }),
-    delete: (path: string) => send(path, { method: "DELETE" }),
+    sendRequest,
+    get: (path: string) => sendRequest(path, { method: "GET" }),
+    post: (path: string, body?: unknown) => sendRequest(path, { method: "POST", body: JSON.stringify(body) }),
+    delete: (path: string) => sendRequest(path, { method: "DELETE" }),
   };
 }
 

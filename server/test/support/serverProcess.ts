@@ -54,9 +54,9 @@ export async function startServerProcess(nodeArguments: string[], environment: E
     await setTimeout(POLL_INTERVAL_MS);
   }
 
-  function stop(signal: NodeJS.Signals = "SIGTERM") {
+  function stopProcess(signal: NodeJS.Signals = "SIGTERM") {
     child.kill(signal);
     return exit;
   }
-  return { url, stop };
+  return { url, stop: stopProcess };
 }

@@ -79,7 +79,7 @@ export async function startTestServer<ServerClock extends Clock = TestClock>(
     return { ...session, ...createBearerClient(url, session.token) };
   }
 
-  async function stop() {
+  async function stopServer() {
     await close();
     await dependencies.database.$client.end();
     await temporaryDatabase?.drop();
@@ -97,7 +97,7 @@ export async function startTestServer<ServerClock extends Clock = TestClock>(
     readSignInCode,
     requestSignInCode,
     signIn,
-    stop,
+    stop: stopServer,
   };
 }
 

@@ -34,8 +34,8 @@ export function useSoundSwitch<Sound>(
   const isPlaying = useIsSequencePlaying();
   const isAudible = usePlaybackState((state) => state.status === "running" && state.sequence === sequence);
   const isNarrating = usePlaybackState(({ cue }) => cue !== null);
-  const [selectedSound, setSelectedId] = useState(options.initialSound);
-  const [unheardSounds, setUnheardIds] = useState(options.unheardSounds);
+  const [selectedSound, setSelectedSound] = useState(options.initialSound);
+  const [unheardSounds, setUnheardSounds] = useState(options.unheardSounds);
   const [isAutoplayOn, setIsAutoplayOn] = useState(true);
 
   const isSelectedHeard = !unheardSounds.includes(selectedSound);
@@ -47,7 +47,7 @@ export function useSoundSwitch<Sound>(
 
   useEffect(() => {
     if (!isAudible || isSelectedHeard) return;
-    const markHeard = () => setUnheardIds((sounds) => sounds.filter((sound) => sound !== selectedSound));
+    const markHeard = () => setUnheardSounds((sounds) => sounds.filter((sound) => sound !== selectedSound));
     const timer = setTimeout(markHeard, 1000 * calculateListeningSeconds(sequence, getPositionSeconds()));
     return () => clearTimeout(timer);
   }, [isAudible, isSelectedHeard, selectedSound, sequence, getPositionSeconds]);
@@ -55,13 +55,13 @@ export function useSoundSwitch<Sound>(
   useEffect(() => {
     if (!isAudible || autoplaySound === undefined) return;
     const delaySeconds = calculateSwitchDelaySeconds(sequence, getPositionSeconds(), autoplaySeconds);
-    const timer = setTimeout(() => setSelectedId(autoplaySound), 1000 * delaySeconds);
+    const timer = setTimeout(() => setSelectedSound(autoplaySound), 1000 * delaySeconds);
     return () => clearTimeout(timer);
   }, [isAudible, autoplaySound, autoplaySeconds, sequence, getPositionSeconds]);
 
   function selectSound(sound: Sound) {
     setIsAutoplayOn(false);
-    setSelectedId(sound);
+    setSelectedSound(sound);
     playSound();
   }
 

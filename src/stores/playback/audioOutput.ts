@@ -37,7 +37,7 @@ export function createAudioOutput(
     previousOwner?.onStatusChange("idle");
   }
 
-  function stop(status: StoppedStatus) {
+  function stopOutput(status: StoppedStatus) {
     if (isOwner()) {
       client.silence();
       engineOwners.delete(synthEngine);
@@ -47,12 +47,12 @@ export function createAudioOutput(
     client.onStatusChange(status);
   }
 
-  function fail(error: unknown) {
+  function handleFailure(error: unknown) {
     reportError(error);
-    stop("failed");
+    stopOutput("failed");
   }
 
-  async function start() {
+  async function startOutput() {
     if (isOwner()) return;
     const startNumber = ++startCount;
     const isCurrent = () => isOwner() && startNumber === startCount;
@@ -68,9 +68,9 @@ export function createAudioOutput(
       await Promise.all([client.prepare(), startDevice()]);
       if (isCurrent()) client.onStatusChange("running");
     } catch (error) {
-      if (isCurrent()) fail(error);
+      if (isCurrent()) handleFailure(error);
     }
   }
 
-  return { isOwner, reportError, start: () => void start(), stop, fail };
+  return { isOwner, reportError, start: () => void startOutput(), stop: stopOutput, handleFailure };
 }

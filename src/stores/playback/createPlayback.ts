@@ -87,7 +87,7 @@ export function createPlayback(
       if (sequence) transport.play(sequence);
     } catch (error) {
       // iOS refuses to play a track once a call has begun, which can be before it reports the interruption.
-      output.fail(error);
+      output.handleFailure(error);
     }
   }
 

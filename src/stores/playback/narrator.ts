@@ -31,16 +31,16 @@ export function createNarrator(
     }
   }
 
-  function stop() {
+  function stopCue() {
     request = undefined;
     narration.getTrack()?.pause();
   }
 
   return {
     ...narration,
-    stop,
+    stop: stopCue,
     async play(cue: NarrationCue) {
-      stop();
+      stopCue();
       const ownRequest = { cue, hasStarted: false };
       request = ownRequest;
       await narration.getTrack()?.seekTo(cue.startSeconds);

@@ -39,11 +39,11 @@ export function renderSpectrum(...renderArguments: Parameters<typeof renderNote>
 /** A number renders that many seconds, and a function controls the engine. */
 export type Step = number | ((synth: OfflineSynth) => void);
 
-export function press(...noteNumbers: number[]): Step {
+export function startNotes(...noteNumbers: number[]): Step {
   return (synth) => noteNumbers.forEach((noteNumber) => synth.startNote(noteNumber, 1));
 }
 
-export function release(...noteNumbers: number[]): Step {
+export function stopNotes(...noteNumbers: number[]): Step {
   return (synth) => noteNumbers.forEach((noteNumber) => synth.stopNote(noteNumber));
 }
 

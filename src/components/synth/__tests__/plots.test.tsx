@@ -144,15 +144,15 @@ describe("a live plot", () => {
 
 it("renders only the dragged knob and the plot during a drag", async () => {
   const renderedIds = new Set();
-  const profile = (id, element) => (
+  const wrapInProfiler = (id, element) => (
     <Profiler key={id} id={id} onRender={() => renderedIds.add(id)}>
       {element}
     </Profiler>
   );
   renderSynthPart((store) => [
-    profile("plot", <StorePlot store={store} kind="filter" />),
+    wrapInProfiler("plot", <StorePlot store={store} kind="filter" />),
     ...["filter.type", "filter.cutoffHz", "filter.resonance"].map((id) =>
-      profile(id, <Control store={store} controlId={id} />),
+      wrapInProfiler(id, <Control store={store} controlId={id} />),
     ),
   ]);
   await setLayoutSize("Filter curve", 300, 100);
