@@ -3,7 +3,7 @@ import type { PushPermission, PushService } from "@/src/services/push/pushServic
 import { Emitter } from "./Emitter";
 import { createMemoryStorage, createStoredValue, type StoredValue } from "./keyValueStorage";
 
-export const FAKE_PUSH_TOKEN = "fake-push-token";
+const FAKE_PUSH_TOKEN = "fake-push-token";
 
 export class FakePush implements PushService {
   /** The learner's answer to the system's permission prompt. */

@@ -42,7 +42,7 @@ export const NEW_GUEST: Learner = {
   drillRounds: [],
 };
 
-export function countLessonsThroughAct(actId: number): number {
+function countLessonsThroughAct(actId: number): number {
   return COURSE.modules
     .filter((courseModule) => courseModule.actId <= actId)
     .flatMap(({ lessonIds }) => lessonIds).length;

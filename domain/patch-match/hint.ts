@@ -4,6 +4,7 @@ import { gradeControl, type MatchGoal } from "./grading";
 import type { ChoiceOption, NumberControl } from "../synth/controlDefinition";
 import { getControlDefinition, setControlValue } from "../synth/controls";
 import { formatControlValue } from "../synth/formatting";
+import type { ValueRange } from "../synth/modulation";
 import type { ControlId, ControlValue, PatchParams } from "../synth/patchParams";
 import { denormalizeValue, normalizeValue } from "../synth/tapers";
 
@@ -13,13 +14,10 @@ export const FAILED_TRIES_BEFORE_HINT = 3;
 const REGION_WIDTH = 0.25;
 const REGION_GRID = 0.125;
 
-/** In the control's own unit. */
-export type HintRegion = { minValue: number; maxValue: number };
-
 /** Only a knob's hint has a region. */
-export type Hint = { controlId: ControlId; text: string; region?: HintRegion };
+export type Hint = { controlId: ControlId; text: string; region?: ValueRange };
 
-function getRegion(definition: NumberControl, targetValue: number): HintRegion {
+function getRegion(definition: NumberControl, targetValue: number): ValueRange {
   const centeredStart = normalizeValue(definition, targetValue) - REGION_WIDTH / 2;
   const start = clamp(Math.round(centeredStart / REGION_GRID) * REGION_GRID, 0, 1 - REGION_WIDTH);
   return {

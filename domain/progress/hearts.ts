@@ -3,9 +3,9 @@ import { HOUR_MS, type Timestamp } from "../time";
 
 export const MAX_HEARTS = 5;
 export const HEART_REFILL_MS = 4 * HOUR_MS;
-export const HEART_WINDOW_MS = 48 * HOUR_MS;
+const HEART_WINDOW_MS = 48 * HOUR_MS;
 /** Bounds the size of the totals. The oldest events are dropped first. */
-export const MAX_HEART_EVENTS = 100;
+const MAX_HEART_EVENTS = 100;
 
 export type HeartEvent = { id: string; type: "heartLost" | "heartRestored"; occurredAt: Timestamp };
 

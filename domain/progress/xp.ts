@@ -1,5 +1,5 @@
 export const XP_AMOUNTS = { lesson: 10, perfectLesson: 5, dailyPatch: 20, checkpoint: 50 } as const;
-export const XP_PER_LEVEL = 100;
+const XP_PER_LEVEL = 100;
 
 export type XpReason = keyof typeof XP_AMOUNTS;
 export type XpLine = { reason: XpReason; xp: number };

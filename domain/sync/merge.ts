@@ -9,7 +9,7 @@ import {
   type SyncRecord,
 } from "./records";
 
-export function compareVersions(left: RecordVersion, right: RecordVersion): number {
+function compareVersions(left: RecordVersion, right: RecordVersion): number {
   return compareValues(left.updatedAt, right.updatedAt) || compareValues(left.entryId, right.entryId);
 }
 

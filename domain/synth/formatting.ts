@@ -1,5 +1,6 @@
 import type { NumberControl } from "./controlDefinition";
 import { getControlDefinition, getControlValue } from "./controls";
+import { isSyncedRate } from "./knobPositions";
 import { findNearestDivision } from "./lfoDivisions";
 import type { ControlId, PatchParams } from "./patchParams";
 import { DESTINATIONS, isRouteId, ROUTES } from "./routes";
@@ -10,13 +11,13 @@ function formatSigned(value: number, fractionDigits = 0): string {
   return `${value > 0 ? "+" : "−"}${magnitude}`;
 }
 
-export function formatHertz(frequencyHz: number): string {
+function formatHertz(frequencyHz: number): string {
   if (frequencyHz >= 999.5) return `${(frequencyHz / 1000).toFixed(1)} kHz`;
   if (frequencyHz >= 10) return `${Math.round(frequencyHz)} Hz`;
   return `${frequencyHz.toFixed(frequencyHz >= 1 ? 1 : 2)} Hz`;
 }
 
-export function formatSeconds(seconds: number): string {
+function formatSeconds(seconds: number): string {
   const milliseconds = Math.round(seconds * 1000);
   return milliseconds >= 1000 ? `${seconds.toFixed(1)} s` : `${milliseconds} ms`;
 }
@@ -52,7 +53,7 @@ export function formatControlValue(patch: PatchParams, controlId: ControlId): st
   if (definition.kind === "switch") return value ? "On" : "Off";
   if (definition.kind === "choice")
     return definition.options.find((option) => option.value === value)?.label ?? String(value);
-  if (controlId === "lfo.rateHz" && patch.lfo.sync) return findNearestDivision(patch.lfo.rateHz).label;
+  if (isSyncedRate(patch, controlId)) return findNearestDivision(patch.lfo.rateHz).label;
   if (isRouteId(controlId)) {
     const { depth, depthUnit } = DESTINATIONS[ROUTES[controlId].dest];
     if (depthUnit === "semitones") return formatPitchOffset(Number(value) * depth);

@@ -32,7 +32,7 @@ export function createLowPass(cutoffHz: number, sampleRateHz: number, q = Math.S
 }
 
 /** Keeps the state from decaying to subnormal numbers, which are slow. It rounds to 0 as a 32-bit float. */
-const SUBNORMAL_GUARD = 1e-60;
+export const SUBNORMAL_GUARD = 1e-60;
 
 /** Returns a filtered copy of `samples`. */
 export function applyBiquad(samples: Float32Array, { b0, b1, b2, a1, a2 }: Biquad): Float32Array {

@@ -1,4 +1,4 @@
-import { createBiquad, createHighPass, type Biquad } from "./biquad";
+import { createBiquad, createHighPass, SUBNORMAL_GUARD, type Biquad } from "./biquad";
 import { convertDbToGain } from "./levels";
 import type { StereoAudio } from "./stereoAudio";
 
@@ -6,8 +6,6 @@ const STEP_SECONDS = 0.1;
 const STEPS_PER_BLOCK = 4;
 const ABSOLUTE_GATE_LUFS = -70;
 const RELATIVE_GATE_LU = -10;
-/** Keeps the filter states from decaying to subnormal numbers, which are slow. */
-const SUBNORMAL_GUARD = 1e-60;
 
 /** The analog parameters reproduce the standard's 48 kHz coefficients, and carry them to other rates. */
 function createKWeighting(sampleRateHz: number): { shelf: Biquad; highPass: Biquad } {

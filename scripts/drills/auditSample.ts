@@ -6,7 +6,7 @@ import type { DrillSkill } from "@/src/data/drills/skillTypes";
 import { auditStep } from "../audit/auditStep";
 import type { Check, SoundRule } from "../audit/check";
 
-export const SAMPLE_SIZE = 50;
+const SAMPLE_SIZE = 50;
 /** Audibility is not among them, because the hardest questions are meant to be below most thresholds. */
 export const EVERY_DIFFICULTY_RULES: SoundRule[] = ["answer", "loudness", "safety", "trims"];
 

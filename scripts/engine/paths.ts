@@ -1,6 +1,6 @@
 import path from "node:path";
 
-const REPOSITORY_ROOT = path.resolve(__dirname, "../..");
+import { REPOSITORY_ROOT } from "../repositoryRoot";
 
 export const SYNTH_MODULE_DIRECTORY = path.join(REPOSITORY_ROOT, "modules/synth");
 export const CORE_DIRECTORY = path.join(SYNTH_MODULE_DIRECTORY, "core");

@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-const REPOSITORY_ROOT = path.resolve(__dirname, "../..");
+import { REPOSITORY_ROOT } from "../repositoryRoot";
+
 export const LICENSES_PATH = path.join(REPOSITORY_ROOT, "src/data/generated/licenses.json");
 
 /** Expo, React Native, NativeWind and Bugsnag depend on these, but they run only on the developer's computer. */

@@ -1,5 +1,6 @@
 import { findBundleProblems } from "./bundleProblems";
-import { PLATFORMS, REPOSITORY_ROOT, runCheck, runExpoProgram } from "./expoCli";
+import { PLATFORMS, runCheck, runExpoProgram } from "./expoCli";
+import { REPOSITORY_ROOT } from "../repositoryRoot";
 
 runCheck("Both Hermes bundles are free of development and test code.", (exportDirectory) => {
   const platformArgs = PLATFORMS.flatMap((platform) => ["--platform", platform]);

@@ -2,7 +2,8 @@ import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from "node
 import path from "node:path";
 
 import { findLinkedPaths } from "./autolinking";
-import { REPOSITORY_ROOT, runCheck, runExpoProgram } from "./expoCli";
+import { runCheck, runExpoProgram } from "./expoCli";
+import { REPOSITORY_ROOT } from "../repositoryRoot";
 import { findUnusedAndroidPermissions, findUnusedIosPermissions } from "./permissions";
 
 const PREBUILD_INPUTS = ["app.config.js", "package.json", "assets/icons", "modules", "plugins", "src"];

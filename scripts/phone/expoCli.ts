@@ -3,7 +3,7 @@ import { mkdtempSync, realpathSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-export const REPOSITORY_ROOT = path.resolve(__dirname, "../..");
+import { REPOSITORY_ROOT } from "../repositoryRoot";
 
 export const PLATFORMS = ["ios", "android"] as const;
 export type Platform = (typeof PLATFORMS)[number];

@@ -12,7 +12,7 @@ import type { PatchParams } from "@/domain/synth/patchParams";
 
 import { parseContent, patchOverridesSchema, textSchema } from "./course/parseContent";
 
-export const FACTORY_CATEGORIES = ["bass", "lead", "pluck", "keys", "pad", "effects"] as const;
+const FACTORY_CATEGORIES = ["bass", "lead", "pluck", "keys", "pad", "effects"] as const;
 export type FactoryCategory = (typeof FACTORY_CATEGORIES)[number];
 
 export type FactoryPreset = {

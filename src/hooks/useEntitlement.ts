@@ -1,14 +1,10 @@
 import { selectEntitlement, type Entitlement } from "@/domain/access/entitlement";
 
-import { useDerivedState, useStores } from "./useStores";
+import { useDerivedState } from "./useStores";
 
 /** The entitlement to describe to the learner. Its status can outlive its period, so check `useIsPro` for access. */
 export function useEntitlement(): Entitlement {
   return useDerivedState(({ entitlements, time }) =>
     selectEntitlement(entitlements.getState(), time.getState().nowMs),
   );
-}
-
-export function useEntitlementActions() {
-  return useStores().entitlementActions;
 }

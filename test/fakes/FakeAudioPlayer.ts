@@ -4,7 +4,7 @@ import type { AudioAsset, AudioPlayer, AudioTrack, TrackStatus } from "@/src/ser
 const STATUS_INTERVAL_MS = 100;
 
 /** A silent track of unlimited length. Its position advances with timers, real or fake. */
-export class FakeAudioTrack implements AudioTrack {
+class FakeAudioTrack implements AudioTrack {
   isPlaying = false;
   isReleased = false;
   volume = 1;

@@ -28,7 +28,7 @@ function readValidLessons(): LessonFile[] {
   return validLessons;
 }
 
-export function findLessonProblems(lesson: LessonFile, courseLessons: LessonFile[]): Problem[] {
+function findLessonProblems(lesson: LessonFile, courseLessons: LessonFile[]): Problem[] {
   const { actId, lessonIds } = getModule(lesson.moduleId);
   const earlierIds = lessonIds.slice(0, lessonIds.indexOf(lesson.id));
   const earlierLessons = courseLessons.filter(({ id }) => earlierIds.includes(id));

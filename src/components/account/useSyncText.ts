@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from "@/domain/time";
-import { formatDate } from "@/src/components/ui/formatDate";
+import { formatDate } from "@/src/components/ui/dateFormatting";
 import { formatCount, formatDuration } from "@/src/components/ui/formatting";
 import type { IconName } from "@/src/components/ui/Icon";
 import { useSyncStatus } from "@/src/hooks/useSyncStatus";

@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import type { AchievementProgress } from "@/domain/achievements/achievements";
 import { Button } from "@/src/components/ui/Button";
-import { formatDate } from "@/src/components/ui/formatDate";
+import { formatDate } from "@/src/components/ui/dateFormatting";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { Sheet } from "@/src/components/ui/Sheet";
 import { Text } from "@/src/components/ui/Text";

@@ -1,10 +1,6 @@
-import { View } from "react-native";
+import { TipList, type Tip } from "@/src/components/ui/TipList";
 
-import type { IconName } from "../ui/Icon";
-import { IconCircle } from "../ui/IconCircle";
-import { Row } from "../ui/Row";
-
-const TIPS: { icon: IconName; title: string; subtitle: string }[] = [
+const TIPS: Tip[] = [
   {
     icon: "up-down",
     title: "Drag a knob up or down",
@@ -25,11 +21,5 @@ const TIPS: { icon: IconName; title: string; subtitle: string }[] = [
 ];
 
 export function PlayingTips() {
-  return (
-    <View>
-      {TIPS.map(({ icon, ...text }) => (
-        <Row key={icon} leading={<IconCircle icon={icon} />} {...text} />
-      ))}
-    </View>
-  );
+  return <TipList tips={TIPS} />;
 }

@@ -1,4 +1,5 @@
 import { countDaysBetween, getLocalDate, type LocalDate, type Timestamp } from "@/domain/time";
+import { formatDate } from "@/src/components/ui/dateFormatting";
 
 const MAX_RELATIVE_DAYS = 6;
 
@@ -7,11 +8,5 @@ export function formatEditDate(updatedAt: Timestamp, today: LocalDate): string {
   if (dayCount <= 0) return "Edited today";
   if (dayCount === 1) return "Edited yesterday";
   if (dayCount <= MAX_RELATIVE_DAYS) return `Edited ${dayCount} days ago`;
-
-  const date = new Date(updatedAt).toLocaleDateString("en-US", {
-    month: "short",
-    day: "numeric",
-    year: "numeric",
-  });
-  return `Edited ${date}`;
+  return `Edited ${formatDate(updatedAt, "short")}`;
 }

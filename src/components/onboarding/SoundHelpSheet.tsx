@@ -1,12 +1,8 @@
-import { View } from "react-native";
-
 import { Button } from "@/src/components/ui/Button";
-import type { IconName } from "@/src/components/ui/Icon";
-import { IconCircle } from "@/src/components/ui/IconCircle";
-import { Row } from "@/src/components/ui/Row";
 import { Sheet } from "@/src/components/ui/Sheet";
+import { TipList, type Tip } from "@/src/components/ui/TipList";
 
-const TIPS: { icon: IconName; title: string; subtitle: string }[] = [
+const TIPS: Tip[] = [
   {
     icon: "volume-high",
     title: "Turn up the volume",
@@ -25,11 +21,7 @@ type SoundHelpSheetProps = { onClose: () => void; onContinue: () => void };
 export function SoundHelpSheet({ onClose, onContinue }: SoundHelpSheetProps) {
   return (
     <Sheet title="Let's find your sound" onClose={onClose}>
-      <View>
-        {TIPS.map(({ icon, ...text }) => (
-          <Row key={icon} leading={<IconCircle icon={icon} />} {...text} />
-        ))}
-      </View>
+      <TipList tips={TIPS} />
       <Button label="Listen again" onPress={onClose} />
       <Button label="Continue anyway" variant="link" onPress={onContinue} />
     </Sheet>

@@ -1,13 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
 
 import type { CourseItem } from "@/domain/access/courseAccess";
-import type { IconName } from "@/src/components/ui/Icon";
-import { IconCircle } from "@/src/components/ui/IconCircle";
+import { ActionCard, type ActionCardProps } from "@/src/components/ui/ActionCard";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
-import { Text } from "@/src/components/ui/Text";
-import { BRAND_PALETTE, COLORS, getActPalette, type Palette } from "@/src/components/ui/tokens";
-import { Touchable } from "@/src/components/ui/Touchable";
+import { BRAND_PALETTE, COLORS, getActPalette } from "@/src/components/ui/tokens";
 import { getAct, getModule } from "@/src/data/course/course";
 import { getLessonSummary } from "@/src/data/course/lessonIndex";
 import { useCourseAccess } from "@/src/hooks/useAccess";
@@ -15,39 +11,18 @@ import { useLessonProgress } from "@/src/hooks/useProgress";
 
 import { useCourseItemOpener } from "./useCourseItemOpener";
 
-type CardBodyProps = {
-  overline: string;
-  title: string;
-  icon: IconName;
-  fraction: number;
-  palette: Palette;
-  onPress: () => void;
-};
+type CardBodyProps = Omit<ActionCardProps, "label" | "children"> & { fraction: number };
 
-function CardBody({ overline, title, icon, fraction, palette, onPress }: CardBodyProps) {
+function CardBody({ fraction, ...cardProps }: CardBodyProps) {
   return (
-    <Touchable
-      label={`${overline}, ${title}`}
-      onPress={onPress}
-      className="flex-row items-center gap-4 rounded-card p-4"
-      style={{ backgroundColor: palette.base }}
-    >
-      <View className="flex-1">
-        <Text variant="overline" color={palette.tint}>
-          {overline}
-        </Text>
-        <Text variant="heading" color={COLORS.white}>
-          {title}
-        </Text>
-        <ProgressBar
-          fraction={fraction}
-          color={COLORS.accent}
-          trackColor={COLORS.translucentWhite}
-          className="mt-2.5"
-        />
-      </View>
-      <IconCircle icon={icon} size={56} color={palette.base} backgroundColor={COLORS.white} />
-    </Touchable>
+    <ActionCard label={`${cardProps.overline}, ${cardProps.title}`} {...cardProps}>
+      <ProgressBar
+        fraction={fraction}
+        color={COLORS.accent}
+        trackColor={COLORS.translucentWhite}
+        className="mt-2.5"
+      />
+    </ActionCard>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Entitlement } from "@/domain/access/entitlement";
-import { formatDate } from "@/src/components/ui/formatDate";
+import { formatDate } from "@/src/components/ui/dateFormatting";
 
 import { PLAN_NAMES } from "./planText";
 

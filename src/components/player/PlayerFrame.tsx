@@ -9,7 +9,6 @@ import { IconButton } from "@/src/components/ui/IconButton";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { Screen } from "@/src/components/ui/Screen";
 import { CONTENT_COLUMN_CLASSES } from "@/src/components/ui/ScreenLayout";
-import { Text } from "@/src/components/ui/Text";
 import { COLORS, type Palette } from "@/src/components/ui/tokens";
 import type { PlaybackAssetIds } from "@/src/hooks/useScreenPlayback";
 
@@ -17,9 +16,8 @@ import { LeaveConfirmation, type LeaveConfirmationProps } from "./LeaveConfirmat
 
 type PlayerFrameProps = PlaybackAssetIds & {
   palette: Palette;
-  /** In [0, 1]. Without it, the header shows `headerTitle`. */
-  progressFraction?: number;
-  headerTitle?: string;
+  /** In [0, 1]. */
+  progressFraction: number;
   /** Ends the header: a `HeartCounter` or a `HeaderStatus`. */
   status?: ReactNode;
   /** Without it, the screen can be left at once. */
@@ -32,7 +30,6 @@ type PlayerFrameProps = PlaybackAssetIds & {
 export function PlayerFrame({
   palette,
   progressFraction,
-  headerTitle,
   status,
   leaveConfirmation,
   children,
@@ -53,19 +50,13 @@ export function PlayerFrame({
               iconSize={22}
               onPress={navigation.goBack}
             />
-            {progressFraction === undefined ? (
-              <Text variant="bodyBold" color={COLORS.white} numberOfLines={1} className="flex-1">
-                {headerTitle}
-              </Text>
-            ) : (
-              <ProgressBar
-                label="Progress"
-                fraction={progressFraction}
-                color={COLORS.white}
-                trackColor={COLORS.translucentWhite}
-                className="flex-1"
-              />
-            )}
+            <ProgressBar
+              label="Progress"
+              fraction={progressFraction}
+              color={COLORS.white}
+              trackColor={COLORS.translucentWhite}
+              className="flex-1"
+            />
             {status}
           </View>
           <PlaybackNotice className="mb-1" />

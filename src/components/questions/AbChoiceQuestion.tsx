@@ -48,7 +48,11 @@ export function AbChoiceQuestion({
   const submitAnswer = useSubmitAnswer(onAnswer);
   const getPatch = (letter: Letter) => (letter === "A" ? step.patchA : step.patchB);
   const stepPlayback = useStepPlayback(step);
-  const sounds = useSoundSwitch(stepPlayback, { initialSound: "A", unheardSounds: LETTERS, getPatch });
+  const sounds = useSoundSwitch<Letter>(stepPlayback, {
+    initialSound: "A",
+    unheardSounds: LETTERS,
+    getPatch,
+  });
 
   const isAnswered = answerLetter !== null;
 

@@ -4,7 +4,7 @@ import { StatusBar, type StatusBarStyle } from "expo-status-bar";
 import { ScreenLayout, type ScreenLayoutProps } from "./ScreenLayout";
 
 /** Screens stay mounted in the stack and the tabs, so only the focused one may style the status bar. */
-export function FocusedStatusBar({ barStyle }: { barStyle: StatusBarStyle }) {
+function FocusedStatusBar({ barStyle }: { barStyle: StatusBarStyle }) {
   return useIsFocused() ? <StatusBar style={barStyle} /> : null;
 }
 

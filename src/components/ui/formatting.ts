@@ -1,4 +1,4 @@
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from "@/domain/time";
 
 /** Returns "1 lesson" or "4 lessons". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

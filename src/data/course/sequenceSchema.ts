@@ -3,7 +3,7 @@ import { z } from "zod";
 import { textSchema } from "./parseContent";
 
 /** In a file, a note is `[startBeat, durationBeats, noteNumber, velocity]`. */
-export const noteSchema = z
+const noteSchema = z
   .tuple([z.number().min(0), z.number().positive(), z.int().min(0).max(127), z.number().min(0).max(1)])
   .transform(([startBeat, durationBeats, noteNumber, velocity]) => ({
     startBeat,

@@ -4,7 +4,7 @@ import { countDaysBetween, type LocalDate } from "@/domain/time";
  * The Daily Patch repeats after 53 weeks: the fewest whole weeks that exceed 366 days. A day of the cycle always
  * falls on the same weekday, so auditing the cycle covers every date.
  */
-export const CYCLE_DAY_COUNT = 53 * 7;
+const CYCLE_DAY_COUNT = 53 * 7;
 
 /** A Monday. */
 const CYCLE_START_DATE = "2024-01-01";

@@ -1,6 +1,8 @@
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
 
+import { REMINDER_TIME_PATTERN } from "@/domain/sync/limits";
+
 import { withTimeout } from "../withTimeout";
 import { REMINDER_TEXT, type PushService } from "./pushService";
 
@@ -37,8 +39,7 @@ export const localPushService: PushService = {
   },
 
   async scheduleDaily(time) {
-    const match = /^([01]\d|2[0-3]):([0-5]\d)$/.exec(time);
-    if (!match) throw new Error(`time must be "HH:mm", got "${time}"`);
+    if (!REMINDER_TIME_PATTERN.test(time)) throw new Error(`time must be "HH:mm", got "${time}"`);
 
     await createReminderChannel();
     await Notifications.scheduleNotificationAsync({
@@ -47,8 +48,8 @@ export const localPushService: PushService = {
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DAILY,
         channelId: REMINDER_ID,
-        hour: Number(match[1]),
-        minute: Number(match[2]),
+        hour: Number(time.slice(0, 2)),
+        minute: Number(time.slice(3)),
       },
     });
   },

@@ -5,7 +5,7 @@ import { ApiError } from "../api/apiError";
 import { createTaskQueue } from "../taskQueue";
 
 /** Lets the writes of one tap share a request. */
-export const SYNC_DELAY_MS = 500;
+const SYNC_DELAY_MS = 500;
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
