@@ -20,7 +20,7 @@ const FULL_TOOLBAR_WIDTH = 356;
 const PILL_CLASSES = "flex-row items-center rounded-full bg-darkPanel";
 
 function PillButton(props: ComponentProps<typeof IconButton>) {
-  return <IconButton iconSize={14} color={COLORS.white} {...props} />;
+  return <IconButton iconSize={14} color={COLORS.white} isMultiTouch {...props} />;
 }
 
 function RiffButton({ hasIcon }: { hasIcon: boolean }) {
@@ -42,6 +42,7 @@ function RiffButton({ hasIcon }: { hasIcon: boolean }) {
       icon={hasIcon ? icon : undefined}
       isHighlighted={isPlaying}
       onPress={toggleRiff}
+      isMultiTouch
       className="max-w-28 grow !px-0"
     />
   );
@@ -79,6 +80,7 @@ export function KeyboardDeck() {
           aria-checked={isHoldOn}
           isHighlighted={isHoldOn}
           onPress={() => setIsHoldOn(!isHoldOn)}
+          isMultiTouch
           className="max-w-28 grow !px-0"
         />
         <HistoryButtons />

@@ -48,6 +48,7 @@ export function ControlSwitch(props: ControlProps) {
         aria-checked={isOn}
         disabled={isDisabled}
         onPress={toggleSwitch}
+        isMultiTouch
         className="items-center justify-center self-stretch"
         style={{ height: KNOB_DIAMETERS[size] }}
       >

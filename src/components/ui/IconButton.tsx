@@ -9,6 +9,7 @@ type IconButtonProps = {
   backgroundColor?: string;
   iconSize?: number;
   isDisabled?: boolean;
+  isMultiTouch?: boolean;
 };
 
 export function IconButton({
@@ -19,12 +20,14 @@ export function IconButton({
   backgroundColor,
   iconSize = 20,
   isDisabled = false,
+  isMultiTouch,
 }: IconButtonProps) {
   return (
     <Touchable
       label={label}
       onPress={() => onPress()}
       disabled={isDisabled}
+      isMultiTouch={isMultiTouch}
       className={`h-11 w-11 items-center justify-center rounded-full ${isDisabled ? "opacity-40" : ""}`}
       style={{ backgroundColor }}
     >

@@ -1,12 +1,23 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { Platform, Pressable, type StyleProp, type ViewStyle } from "react-native";
 
-export type TouchableProps = Omit<PressableProps, "style"> & {
+import { MultiTouchPressable, type MultiTouchPressableProps } from "./MultiTouchPressable";
+
+export type TouchableProps = Omit<MultiTouchPressableProps, "style"> & {
   /** What a screen reader says. */
   label: string;
+  /** Makes it respond while another finger holds a key or a knob. */
+  isMultiTouch?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 /** The base of everything that can be tapped: it has a role and a label, and dims while pressed. */
-export function Touchable({ label, role = "button", className = "", ...props }: TouchableProps) {
-  return <Pressable role={role} aria-label={label} className={`active:opacity-70 ${className}`} {...props} />;
+export function Touchable({
+  label,
+  role = "button",
+  isMultiTouch = false,
+  className = "",
+  ...props
+}: TouchableProps) {
+  const Component = isMultiTouch && Platform.OS === "android" ? MultiTouchPressable : Pressable;
+  return <Component role={role} aria-label={label} className={`active:opacity-70 ${className}`} {...props} />;
 }
