@@ -2,6 +2,8 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { Linking } from "react-native";
 
+import { grantsPro } from "@/domain/access/entitlement";
+
 import { useForegroundEffect } from "./useForegroundEffect";
 import { useServices } from "./useServices";
 import { useStores } from "./useStores";
@@ -45,10 +47,13 @@ export function useOpenManagementPage(): () => void {
   };
 }
 
-/** Checks the store at launch, on foreground, on a store update, on reconnect and on sign-in. Mount it once. */
+/**
+ * Checks the store at launch, on foreground, on a store update, on reconnect, on sign-in and at the end of the
+ * period. Mount it once.
+ */
 export function usePurchaseRefresh(): void {
   const { billing, network } = useServices();
-  const { session } = useStores();
+  const { session, time, entitlements } = useStores();
   const { refreshPurchase } = useBillingActions();
 
   useForegroundEffect(refreshPurchase);
@@ -62,7 +67,14 @@ export function usePurchaseRefresh(): void {
       session.subscribe(({ status }, previous) => {
         if (status === "account" && previous.status !== "account") void refreshPurchase();
       }),
+      // Play sends no update for a renewal.
+      time.subscribe(({ nowMs }, previous) => {
+        const { storeEntitlement } = entitlements.getState();
+        const hasPeriodEnded =
+          grantsPro(storeEntitlement, previous.nowMs) && !grantsPro(storeEntitlement, nowMs);
+        if (hasPeriodEnded) void refreshPurchase();
+      }),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [billing, network, session, refreshPurchase]);
+  }, [billing, network, session, time, entitlements, refreshPurchase]);
 }
