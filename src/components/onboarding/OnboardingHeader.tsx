@@ -12,7 +12,7 @@ const FULL_BLEED_COLORS = { content: COLORS.white, bar: COLORS.accent, track: CO
 export function OnboardingHeader({ stepNumber, isFullBleed }: { stepNumber: number; isFullBleed?: boolean }) {
   const colors = isFullBleed ? FULL_BLEED_COLORS : LIGHT_COLORS;
   const progress = (
-    <View className="min-h-11 grow flex-row items-center gap-3">
+    <View className="min-h-11 shrink grow flex-row items-center gap-3">
       <ProgressBar
         fraction={stepNumber / STEP_COUNT}
         color={colors.bar}

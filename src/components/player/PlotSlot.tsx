@@ -21,6 +21,8 @@ export function PlotSlot({ children }: { children: ReactNode }) {
       style={{
         flexGrow: 3,
         flexBasis: minHeight,
+        // Yoga ignores `flexBasis` along the unbounded axis of a scroll view.
+        minHeight,
         maxHeight: MAX_PANEL_HEIGHT * columnWidth,
         backgroundColor: palette.shade,
       }}

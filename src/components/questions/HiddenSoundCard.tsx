@@ -6,27 +6,29 @@ import { Text } from "@/src/components/ui/Text";
 import { COLORS } from "@/src/components/ui/tokens";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
+import { useLayoutSize } from "@/src/hooks/useLayoutSize";
+
+/** The height that the large icon needs with the text below it. Large text can leave the card less. */
+const MIN_STACKED_HEIGHT = 170;
 
 type HiddenSoundCardProps = { isPlaying: boolean; onPress: () => void };
 
 /** Stands where the plot appears after the answer. */
 export function HiddenSoundCard({ isPlaying, onPress }: HiddenSoundCardProps) {
   const palette = usePalette();
-  const isCompactScreen = useIsCompactScreen();
+  const [{ height }, updateSize] = useLayoutSize();
+  const isShort = useIsCompactScreen() || (height > 0 && height < MIN_STACKED_HEIGHT);
 
   return (
     <Touchable
       label="Play the mystery sound"
       onPress={() => onPress()}
-      className={`grow items-center justify-center gap-3 rounded-card p-2 ${isCompactScreen ? "flex-row" : ""}`}
+      onLayout={updateSize}
+      className={`flex-1 items-center justify-center gap-3 rounded-card p-2 ${isShort ? "flex-row" : ""}`}
       style={{ backgroundColor: palette.shade }}
     >
-      <Rings ringWidth={isCompactScreen ? 6 : 14}>
-        <IconCircle
-          icon={getSoundIcon(isPlaying)}
-          size={isCompactScreen ? 40 : 64}
-          backgroundColor={COLORS.white}
-        />
+      <Rings ringWidth={isShort ? 6 : 14}>
+        <IconCircle icon={getSoundIcon(isPlaying)} size={isShort ? 40 : 64} backgroundColor={COLORS.white} />
       </Rings>
       <Text color={COLORS.white}>{getSoundStatusText(isPlaying)}</Text>
     </Touchable>
