@@ -45,6 +45,8 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps) {
       cellCount={SIGN_IN_CODE_LENGTH}
       // The default limit would cut the last digit from a pasted "123 456".
       maxLength={undefined}
+      // Without a caret, a long press offers no Paste. The input is transparent, so the caret does not show.
+      caretHidden={false}
       keyboardType="number-pad"
       autoComplete="one-time-code"
       autoFocus

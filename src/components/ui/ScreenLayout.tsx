@@ -38,17 +38,20 @@ export function ScreenLayout({
 }: ScreenLayoutProps) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
   return (
     <PaletteContext value={palette}>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom inset.
+        keyboardVerticalOffset={-bottomInset}
         style={{ flex: 1, backgroundColor: isFullBleed ? palette.base : COLORS.background }}
       >
         <View
           className="flex-1"
           style={{
-            paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+            paddingBottom: bottomInset,
             paddingLeft: insets.left,
             paddingRight: insets.right,
           }}

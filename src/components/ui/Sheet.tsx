@@ -75,6 +75,7 @@ export function Sheet({ title, message, illustration, onClose, children }: Sheet
         </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
           style={[styles.container, { paddingTop: insets.top + SCREEN_PADDING }]}
         >
           <Animated.View style={[styles.panel, panelStyle]} onAccessibilityEscape={dismissSheet}>

@@ -1,10 +1,11 @@
+import type { Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
 import { ErrorMessage } from "./ErrorMessage";
 import { Text } from "./Text";
 import { COLORS, FONTS, MAX_FONT_SCALE } from "./tokens";
 
-type TextFieldProps = TextInputProps & { label: string; errorMessage?: string };
+type TextFieldProps = TextInputProps & { label: string; errorMessage?: string; ref?: Ref<TextInput> };
 
 export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps) {
   return (

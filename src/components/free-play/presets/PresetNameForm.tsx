@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
+import { Platform, type TextInput } from "react-native";
 
 import {
   countPresetNameCharacters,
@@ -9,6 +10,7 @@ import {
 import { Button } from "../../ui/Button";
 import { formatCount } from "../../ui/formatting";
 import { TextField } from "../../ui/TextField";
+import { MOTION_MS } from "../../ui/tokens";
 
 /** A name that is too long is reported while it is typed. An empty one is reported only after a submit. */
 function getErrorMessage(name: string, wasSubmitted: boolean): string | undefined {
@@ -18,6 +20,19 @@ function getErrorMessage(name: string, wasSubmitted: boolean): string | undefine
     return `That's ${excess} over the limit of ${MAX_PRESET_NAME_LENGTH}.`;
   }
   return error === "empty" && wasSubmitted ? "Give your patch a name." : undefined;
+}
+
+/** On Android, `autoFocus` runs before the sheet's window can take the keyboard, which then stays closed. */
+function useSheetAutoFocus() {
+  const ref = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const timer = setTimeout(() => ref.current?.focus(), MOTION_MS.slow);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return { ref, autoFocus: Platform.OS !== "android" };
 }
 
 type PresetNameFormProps = {
@@ -31,6 +46,7 @@ type PresetNameFormProps = {
 export function PresetNameForm({ initialName, submitLabel, onSubmit, onCancel }: PresetNameFormProps) {
   const [name, setName] = useState(initialName);
   const [status, setStatus] = useState<"editing" | "invalid" | "saving" | "failed">("editing");
+  const focusProps = useSheetAutoFocus();
   const writeErrorMessage = status === "failed" ? "That didn't save. Try again." : undefined;
 
   async function submitName() {
@@ -48,12 +64,12 @@ export function PresetNameForm({ initialName, submitLabel, onSubmit, onCancel }:
         onChangeText={setName}
         onSubmitEditing={submitName}
         errorMessage={getErrorMessage(name, status !== "editing") ?? writeErrorMessage}
-        autoFocus
         selectTextOnFocus
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
         submitBehavior="submit"
+        {...focusProps}
       />
       <Button label={submitLabel} isBusy={status === "saving"} onPress={submitName} />
       <Button label="Cancel" variant="link" onPress={onCancel} />

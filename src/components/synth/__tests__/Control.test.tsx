@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { selectionAsync } from "expo-haptics";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { createPatch } from "@/domain/synth/patch";
@@ -9,10 +8,16 @@ import { dragControl, getKnob, runAccessibilityAction, startDrag } from "@/test/
 import { Control } from "../Control";
 import { renderSynthPart } from "./renderSynthPart";
 
-jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn() }));
+const mockPlayTick = jest.fn();
+
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  selectionAsync: () => mockPlayTick(),
+  performAndroidHapticsAsync: () => mockPlayTick(),
+}));
 
 function renderControl(controlId, overrides = {}, props = {}) {
-  selectionAsync.mockClear();
+  mockPlayTick.mockClear();
   return renderSynthPart(
     (store) => <Control store={store} controlId={controlId} {...props} />,
     createPatch(overrides),
@@ -65,7 +70,7 @@ describe("a knob", () => {
 
     for (const y of [-2, -4, -6, -8, -10]) await drag.moveBy({ y });
 
-    expect(selectionAsync).toHaveBeenCalledTimes(expectedTickCount);
+    expect(mockPlayTick).toHaveBeenCalledTimes(expectedTickCount);
   });
 
   it("repeats its value above the finger during a drag", async () => {
