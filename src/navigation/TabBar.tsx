@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { View } from "react-native";
 
 import { Icon, type IconName } from "@/src/components/ui/Icon";
+import { TAB_LIST_PROPS } from "@/src/components/ui/tabListProps";
 import { Text } from "@/src/components/ui/Text";
 import { COLORS } from "@/src/components/ui/tokens";
 import { Touchable } from "@/src/components/ui/Touchable";
@@ -60,7 +61,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       className="border-t"
       style={{ backgroundColor: colors.fill, borderColor: colors.border, paddingBottom: insets.bottom }}
     >
-      <View role="tablist" className="w-full max-w-content flex-row self-center">
+      <View {...TAB_LIST_PROPS} className="w-full max-w-content flex-row self-center">
         {state.routes.map((route, routeIndex) => {
           const { title, icon } = TABS[route.name as keyof TabParamList];
           const isSelected = routeIndex === state.index;

@@ -4,6 +4,7 @@ import { OptionButton, type OptionRole } from "./OptionButton";
 import { useMaxLabelScale } from "./useMaxLabelScale";
 import { Icon, type IconName } from "../ui/Icon";
 import { usePalette } from "../ui/palette";
+import { TAB_LIST_PROPS } from "../ui/tabListProps";
 import { Text } from "../ui/Text";
 import { COLORS } from "../ui/tokens";
 
@@ -48,7 +49,7 @@ export function Segments<Value extends string>({
 
   return (
     <View
-      role={role === "tab" ? "tablist" : "radiogroup"}
+      {...(role === "tab" ? TAB_LIST_PROPS : { role: "radiogroup" })}
       aria-label={label}
       className="flex-row rounded-2xl"
       style={{ backgroundColor: isLight ? COLORS.divider : palette.shade }}

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { usePalette } from "@/src/components/ui/palette";
+import { TAB_LIST_PROPS } from "@/src/components/ui/tabListProps";
 import { Text } from "@/src/components/ui/Text";
 import { COLORS } from "@/src/components/ui/tokens";
 
@@ -31,7 +32,7 @@ export function UnderlineTabs<Page extends { title: string }>({
   const palette = usePalette();
 
   return (
-    <View role="tablist" aria-label="Pages" className={`flex-row px-1 ${className}`}>
+    <View {...TAB_LIST_PROPS} aria-label="Pages" className={`flex-row px-1 ${className}`}>
       {pages.map((page) => {
         const isSelected = page === selectedPage;
         const isMarked = markedPages.includes(page);

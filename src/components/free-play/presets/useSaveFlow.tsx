@@ -1,6 +1,5 @@
-import { AccessibilityInfo } from "react-native";
-
 import type { PatchParams } from "@/domain/synth/patchParams";
+import { announceMessage } from "@/src/hooks/useAnnouncement";
 import { useFreePlayEditor, useOpenPreset } from "@/src/hooks/useFreePlayEditor";
 import { usePresetActions } from "@/src/hooks/usePresets";
 import type { StoredPreset } from "@/src/storage/presetRepository";
@@ -24,7 +23,7 @@ export function useSaveFlow({ showSheet, closeSheet }: SheetFlow) {
 
     editor.markSaved(preset, params);
     playHaptic("success");
-    AccessibilityInfo.announceForAccessibility(`Saved ${preset.name}`);
+    announceMessage(`Saved ${preset.name}`);
     closeSheet();
     onSaved?.();
     return true;

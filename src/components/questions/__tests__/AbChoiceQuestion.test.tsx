@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
 
 import * as haptics from "@/src/components/ui/haptics";
+import { getLastAnnouncement } from "@/test/announcements";
 import { buildAbChoiceStep, buildNarrationStep } from "@/test/builders/steps";
 import { pressButton, pressByRole } from "@/test/renderApp";
 import { playFor, renderLesson } from "@/test/renderLesson";
@@ -113,7 +113,7 @@ describe("after the answer", () => {
 
     await driver.answerAbChoice(STEP, { isCorrect: false });
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect(getLastAnnouncement()).toEqual(
       expect.stringMatching(/^Incorrect\. It was ([AB])\. \1 buzzes more than [AB]\. This one comes back/),
     );
   });
