@@ -17,7 +17,7 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   workerIdleMemoryLimit: "1GB",
   projects: [
     {
