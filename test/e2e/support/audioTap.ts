@@ -14,9 +14,9 @@ export async function installAudioTap(page: Page) {
       }
 
       // The app stops its output by disconnecting everything, so the analyser joins each new connection.
-      connect(destination) {
+      connect(destination: AudioNode | AudioParam) {
         super.connect(globalThis.synthAnalyser!);
-        return super.connect(destination);
+        return super.connect(destination as AudioNode);
       }
     };
   });
