@@ -9,7 +9,7 @@ import {
 } from "@/domain/synth/patchParams";
 import { sliceAudio } from "@/scripts/audio/stereoAudio";
 
-import { A6, startNotes, stopNotes, renderNote, renderSteps, route, SINE } from "./support/renderNote";
+import { A6, startNotes, stopNotes, renderNote, renderSteps, buildRoute, SINE } from "./support/renderNote";
 import {
   calculateErrorPercent,
   listCycles,
@@ -20,7 +20,7 @@ import {
 } from "./support/waveform";
 
 /** The LFO moves the pitch one semitone each way. */
-const VIBRATO = { ...SINE, ...route("lfo", "pitch", 1 / 24) };
+const VIBRATO = { ...SINE, ...buildRoute("lfo", "pitch", 1 / 24) };
 
 function measureVibratoRateHz(audio): number {
   const cycles = listCycles(sliceAudio(audio, 0.02)).filter((_, index) => index % 4 === 0);
@@ -54,7 +54,7 @@ describe("LFO", () => {
   it("holds one random value for each cycle", () => {
     const audio = renderNote({
       ...SINE,
-      ...route("lfo", "pitch", 0.5),
+      ...buildRoute("lfo", "pitch", 0.5),
       lfo: { shape: "sampleAndHold", rateHz: 4 },
     });
 
@@ -130,7 +130,7 @@ describe("matrix", () => {
   describe.each(MATRIX_SOURCES)("from %s", (source) => {
     it.each(Object.entries(EQUIVALENT_CHANGES))("moves %s as its own knob does", (dest, change) => {
       const routed = renderNote(
-        { ...BASE_PATCH, ...route(source, dest as MatrixDestination, 0.25) },
+        { ...BASE_PATCH, ...buildRoute(source, dest as MatrixDestination, 0.25) },
         OPTIONS,
       );
 
@@ -141,7 +141,7 @@ describe("matrix", () => {
 
     it("moves the pitch 12 semitones down at an amount of -0.5", () => {
       const routed = renderNote(
-        { ...BASE_PATCH, ...route(source, "pitch", -0.5) },
+        { ...BASE_PATCH, ...buildRoute(source, "pitch", -0.5) },
         { ...OPTIONS, noteNumber: 69 },
       );
 
@@ -149,7 +149,7 @@ describe("matrix", () => {
     });
 
     it("halves the volume at an amount of -0.5", () => {
-      const routed = renderNote({ ...BASE_PATCH, ...route(source, "amp.level", -0.5) }, OPTIONS);
+      const routed = renderNote({ ...BASE_PATCH, ...buildRoute(source, "amp.level", -0.5) }, OPTIONS);
 
       expect(measureLevelDb(routed) - measureLevelDb(renderNote(BASE_PATCH, OPTIONS))).toBeCloseTo(-6, 1);
     });
@@ -171,7 +171,7 @@ describe("matrix", () => {
   });
 
   it("adds two sources on one destination", () => {
-    const mod = [...route("velocity", "pitch", 0.5).mod!, ...route("env2", "pitch", 0.25).mod!];
+    const mod = [...buildRoute("velocity", "pitch", 0.5).mod!, ...buildRoute("env2", "pitch", 0.25).mod!];
 
     const audio = renderNote({ ...SINE, mod, filtEnv: { s: 0.5 } }, { noteNumber: 60, velocity: 0.25 });
 
@@ -201,7 +201,7 @@ describe("matrix", () => {
   });
 
   it("scales the volume by velocity through a route", () => {
-    const audio = renderNote(route("velocity", "amp.level", 1), { velocity: 0.25 });
+    const audio = renderNote(buildRoute("velocity", "amp.level", 1), { velocity: 0.25 });
 
     expect(measureLevelDb(audio, 0.1)).toBeCloseTo(-34, 0);
   });

@@ -73,6 +73,6 @@ export function readAfterSteps<T>(
   return results[0];
 }
 
-export function route(source: MatrixSource, dest: MatrixDestination, amount: number): PatchOverrides {
+export function buildRoute(source: MatrixSource, dest: MatrixDestination, amount: number): PatchOverrides {
   return { mod: [{ source, dest, amount }] };
 }

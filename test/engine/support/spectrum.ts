@@ -11,13 +11,14 @@ const WINDOW = Float64Array.from(
   (_, index) => Math.sin((Math.PI * index) / FFT_SIZE) ** 12,
 );
 
-function sum(values: Iterable<number>): number {
+function sumValues(values: Iterable<number>): number {
   let total = 0;
   for (const value of values) total += value;
   return total;
 }
 
-const NOISE_BANDWIDTH_BINS = (FFT_SIZE * sum(WINDOW.map((value) => value ** 2))) / sum(WINDOW) ** 2;
+const NOISE_BANDWIDTH_BINS =
+  (FFT_SIZE * sumValues(WINDOW.map((value) => value ** 2))) / sumValues(WINDOW) ** 2;
 
 export type Spectrum = { powers: Float64Array; binHz: number };
 
@@ -29,7 +30,7 @@ export function analyzeSpectrum(audio: StereoAudio): Spectrum {
 
 export function measureBandDb({ powers, binHz }: Spectrum, lowHz: number, highHz: number): number {
   const band = powers.subarray(Math.round(lowHz / binHz), Math.round(highHz / binHz) + 1);
-  return 10 * Math.log10(sum(band) / NOISE_BANDWIDTH_BINS);
+  return 10 * Math.log10(sumValues(band) / NOISE_BANDWIDTH_BINS);
 }
 
 /** Returns the peak level of the partial at `frequencyHz`, in dBFS. */
