@@ -1,5 +1,5 @@
 import type { LoudnessTrim } from "./loudnessTrim";
-import type { ControlId, PatchParams } from "../synth/patchParams";
+import type { ControlId, ControlValue, PatchParams } from "../synth/patchParams";
 import type { Sequence } from "../synth/sequence";
 
 /** `scope`, `spectrum` and `level` come from the engine's output. The others are drawn from the patch. */
@@ -71,6 +71,11 @@ export type PatchMatchStep = StepBase & {
   gradedControls: ControlId[];
   /** On the knob's scale of 0 to 1. A control that is not listed has the default tolerance. */
   tolerance: Partial<Record<ControlId, number>>;
+  /**
+   * For controls outside `gradedControls`, the values that audibly differ from the target. A knob fails at a limit and
+   * beyond it, and a selector fails on a listed option.
+   */
+  limits?: Partial<Record<ControlId, ControlValue[]>>;
   /** Applies to the target and to the attempt. */
   trim: LoudnessTrim;
   explanation: string;

@@ -11,7 +11,7 @@ export const DEFAULT_TOLERANCE = 0.08;
 /** Absorbs floating-point error, so that a gap equal to the tolerance passes. */
 const GAP_EPSILON = 1e-9;
 
-export type MatchGoal = Pick<PatchMatchStep, "targetPatch" | "gradedControls" | "tolerance">;
+export type MatchGoal = Pick<PatchMatchStep, "targetPatch" | "gradedControls" | "tolerance" | "limits">;
 
 export type ControlGrade = {
   controlId: ControlId;
@@ -85,8 +85,21 @@ function compareGrades(left: ControlGrade, right: ControlGrade): number {
   return right.gap - left.gap || Number(isSwitch(right)) - Number(isSwitch(left));
 }
 
+function hasReachedLimit(goal: MatchGoal, attemptPatch: PatchParams, controlId: ControlId): boolean {
+  const attemptValue = getControlValue(attemptPatch, controlId);
+  const targetValue = getControlValue(goal.targetPatch, controlId);
+  return (goal.limits?.[controlId] ?? []).some((limit) => {
+    if (typeof limit !== "number") return attemptValue === limit;
+    return limit > Number(targetValue) ? Number(attemptValue) >= limit : Number(attemptValue) <= limit;
+  });
+}
+
+/** Grades `gradedControls`, and any other control that has reached one of its `limits`. */
 export function gradePatch(goal: MatchGoal, attemptPatch: PatchParams): PatchGrade {
-  const controlGrades = goal.gradedControls
+  const controlsAtLimit = (Object.keys(goal.limits ?? {}) as ControlId[]).filter((controlId) =>
+    hasReachedLimit(goal, attemptPatch, controlId),
+  );
+  const controlGrades = [...goal.gradedControls, ...controlsAtLimit]
     .map((controlId) => gradeControl(goal, attemptPatch, controlId))
     .sort(compareGrades);
   return { isPass: controlGrades.every(({ isMatch }) => isMatch), controlGrades };

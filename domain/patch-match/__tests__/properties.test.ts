@@ -77,6 +77,24 @@ it("always reaches a pass by following the feedback", () => {
   );
 });
 
+it("always reaches a pass by following the feedback from beyond the limits", () => {
+  const limits = { "ampEnv.s": [0.55], "mod.lfo.amp.level": [-0.49, 0.64], "lfo.shape": ["saw", "square"] };
+  const controlIds = ["filter.cutoffHz", ...Object.keys(limits)];
+  const goal = { targetPatch: INIT_PATCH, gradedControls: ["filter.cutoffHz"], tolerance: {}, limits };
+
+  fc.assert(
+    fc.property(fc.tuple(...controlIds.map(() => positionArbitrary)), (positions) => {
+      const startPatch = controlIds.reduce(
+        (patch, controlId, index) =>
+          setControlValue(patch, controlId, getValueAt(controlId, positions[index])),
+        INIT_PATCH,
+      );
+      return gradePatch(goal, followFeedback({ ...goal, startPatch })).isPass;
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
 it("always passes the target itself", () => {
   fc.assert(
     fc.property(challengeArbitrary, (challenge) => gradePatch(challenge, challenge.targetPatch).isPass),

@@ -56,6 +56,46 @@ describe("a control that is shown but not graded", () => {
   });
 });
 
+describe("the limits of a control that is not graded", () => {
+  function buildCheckpointStep(controlId, limits, target = DARK) {
+    return buildTrimmedMatch([controlId], target, { gradedControls: [], limits: { [controlId]: limits } });
+  }
+
+  it("passes a limit at the first audible value", () => {
+    const step = buildCheckpointStep("noise.level", [0.5]);
+
+    expect(listFailureMessages(step, "controls")).toEqual([]);
+  });
+
+  it.each([
+    ["is missing", []],
+    ["is inaudible", [0.25]],
+    ["lets an audible value pass", [1]],
+  ])("names the right limit when a knob's limit %s", (_, limits) => {
+    const step = buildCheckpointStep("noise.level", limits);
+
+    expect(listFailureMessages(step, "controls")).toEqual([
+      `the limits of noise.level must be [0.5], got [${limits}]`,
+    ]);
+  });
+
+  it("names only the audible options of a selector", () => {
+    const step = buildCheckpointStep("lfo.shape", [], buildRoute("lfo", "amp.level", 0.85));
+
+    expect(listFailureMessages(step, "controls")).toEqual([
+      'the limits of lfo.shape must be ["saw","square","sampleAndHold"], got []',
+    ]);
+  });
+
+  it("refuses a limit on a control that does nothing to the target", () => {
+    const step = buildCheckpointStep("fx.reverb.mix", [1]);
+
+    expect(listFailureMessages(step, "controls")).toEqual([
+      "the limits of fx.reverb.mix must be [], got [1]",
+    ]);
+  });
+});
+
 describe("listNearMisses", () => {
   it.each([
     ["moves a knob 1.5 tolerances each way", "sub.level", { sub: { level: 0.5 } }, ["0.38", "0.62"]],

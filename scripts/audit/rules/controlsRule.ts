@@ -5,6 +5,7 @@ import type { ControlId } from "@/domain/synth/patchParams";
 import { MAX_TOLERANCE } from "@/src/data/course/lessonSchema";
 
 import { compareSounds } from "./audibleDifference";
+import { checkLimits } from "./controlLimits";
 import { listNearMisses } from "./nearMisses";
 import { addAdvice, addSubject, createFailure, findNarrowest, type Finding } from "../check";
 import type { Listener } from "../Listener";
@@ -65,14 +66,13 @@ function checkGradedControl(step: PatchMatchStep, controlId: ControlId, listener
   );
 }
 
-/** A checkpoint's panel has every control taught so far. One that can be heard must be graded, or any value passes. */
+/**
+ * A checkpoint's panel has every control taught so far. One that is audible at an allowed tolerance must be graded, and
+ * one that is audible only further from the target must have limits.
+ */
 function checkUngradedControl(step: PatchMatchStep, controlId: ControlId, listener: Listener): Finding {
   const audibleTolerance = findAudibleTolerance(step, controlId, listener);
-  if (!audibleTolerance)
-    return {
-      isPassed: true,
-      message: `${controlId} is not graded, and is not audible at any allowed tolerance`,
-    };
+  if (!audibleTolerance) return checkLimits(step, controlId, listener);
 
   const toleranceText = isSteppedControl(controlId, step.targetPatch)
     ? ""

@@ -163,9 +163,14 @@ export const checkpointSchema = z
     targetPatch: soundSchema,
     gradedControls: controlsSchema,
     tolerance: toleranceSchema,
+    limits: z.record(controlIdSchema, z.array(z.union([z.number(), z.string(), z.boolean()]))).optional(),
     explanation: textSchema,
   })
   .refine(({ tolerance, gradedControls }) => hasOnlyKeys(tolerance, gradedControls), UNUSED_TOLERANCE_ISSUE)
+  .refine(({ limits = {}, gradedControls }) => gradedControls.every((controlId) => !(controlId in limits)), {
+    path: ["limits"],
+    error: "limits must list only controls that are not in gradedControls",
+  })
   // The init patch is not synced, and a free rate near the target's division would pass.
   .refine(
     ({ targetPatch, gradedControls }) => !targetPatch?.lfo?.sync || gradedControls.includes("lfo.sync"),

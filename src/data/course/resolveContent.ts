@@ -115,6 +115,7 @@ export function resolveCheckpoint(file: CheckpointFile, sources: ContentSources)
       controls: getControlsTaughtThroughAct(actId),
       gradedControls: file.gradedControls,
       tolerance: file.tolerance ?? {},
+      limits: file.limits,
       targetPatch: createPatch(file.targetPatch),
       startPatch: INIT_PATCH,
       trim: sources.trims[id]?.[0] ?? NO_TRIM,

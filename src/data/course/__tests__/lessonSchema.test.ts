@@ -59,3 +59,11 @@ it("rejects a checkpoint that grades a synced rate without lfo.sync", () => {
     "gradedControls must include lfo.sync",
   );
 });
+
+it("rejects a checkpoint with limits on a graded control", () => {
+  const file = { ...wobbleBassFile, limits: { "filter.resonance": [1] } };
+
+  expect(() => parseContent(checkpointSchema, file, "act-3.json")).toThrow(
+    "limits must list only controls that are not in gradedControls",
+  );
+});
