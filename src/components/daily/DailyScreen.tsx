@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 
+import { Deferred } from "@/src/components/ui/Deferred";
 import { Screen } from "@/src/components/ui/Screen";
 import { SectionHeader } from "@/src/components/ui/SectionHeader";
 import { Text } from "@/src/components/ui/Text";
@@ -22,8 +23,10 @@ export function DailyScreen() {
       </Text>
       <StreakCard />
       <TodayCard date={today} dailyPatch={dailyPatch} />
-      <SectionHeader title="Today's controls" subtitle="Everything else is already set for you." />
-      <ControlGuide controlIds={dailyPatch.step.controls} />
+      <Deferred>
+        <SectionHeader title="Today's controls" subtitle="Everything else is already set for you." />
+        <ControlGuide controlIds={dailyPatch.step.controls} />
+      </Deferred>
     </Screen>
   );
 }

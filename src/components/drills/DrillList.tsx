@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 
 import { Button } from "@/src/components/ui/Button";
 import { IconCircle } from "@/src/components/ui/IconCircle";
@@ -11,6 +11,8 @@ import { useDrillSuggestion, useEarProfile } from "@/src/hooks/useDrills";
 import { SkillRow } from "./SkillRow";
 
 const LOCKED_PREVIEW_COUNT = 2;
+/** The rows that a phone shows without scrolling. The others mount in a background render. */
+const INITIAL_ROW_COUNT = 3;
 
 export function DrillList() {
   const navigation = useNavigation();
@@ -18,7 +20,8 @@ export function DrillList() {
   const suggestion = useDrillSuggestion();
   const [isExpanded, setIsExpanded] = useState(false);
   const previewCount = profile.findLastIndex(({ isOpen }) => isOpen) + 1 + LOCKED_PREVIEW_COUNT;
-  const listedSkills = isExpanded ? profile : profile.slice(0, previewCount);
+  const rowCount = useDeferredValue(isExpanded ? profile.length : previewCount, INITIAL_ROW_COUNT);
+  const listedSkills = profile.slice(0, rowCount);
 
   return (
     <>

@@ -26,6 +26,7 @@ export function PathScreen() {
         renderItem={renderAct}
         initialNumToRender={1}
         maxToRenderPerBatch={1}
+        windowSize={5}
         ListHeaderComponent={
           <View className={`${CONTENT_COLUMN_CLASSES} pb-4 pt-1`}>
             <ContinueCard />

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { useSyncText } from "@/src/components/account/useSyncText";
 import { AchievementGrid } from "@/src/components/achievements/AchievementGrid";
+import { Deferred } from "@/src/components/ui/Deferred";
 import { IconCircle } from "@/src/components/ui/IconCircle";
 import { Row } from "@/src/components/ui/Row";
 import { RowGroup } from "@/src/components/ui/RowGroup";
@@ -60,18 +61,20 @@ export function ProfileScreen() {
         <SubscriptionRow />
         <AccountRow />
       </RowGroup>
-      <SettingsSection />
-      <View className="gap-3">
-        <SectionHeader title="About" />
-        <RowGroup>
-          <Row title="Privacy" onPress={() => navigation.navigate("Privacy")} />
-          <Row title="Terms of use" onPress={() => navigation.navigate("Terms")} />
-          <Row title="Licenses and credits" onPress={() => navigation.navigate("Licenses")} />
-        </RowGroup>
-      </View>
-      <Text variant="small" color={COLORS.secondaryText} className="text-center">
-        Earshape {Constants.expoConfig?.version}
-      </Text>
+      <Deferred>
+        <SettingsSection />
+        <View className="gap-3">
+          <SectionHeader title="About" />
+          <RowGroup>
+            <Row title="Privacy" onPress={() => navigation.navigate("Privacy")} />
+            <Row title="Terms of use" onPress={() => navigation.navigate("Terms")} />
+            <Row title="Licenses and credits" onPress={() => navigation.navigate("Licenses")} />
+          </RowGroup>
+        </View>
+        <Text variant="small" color={COLORS.secondaryText} className="text-center">
+          Earshape {Constants.expoConfig?.version}
+        </Text>
+      </Deferred>
     </Screen>
   );
 }

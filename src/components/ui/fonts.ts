@@ -9,5 +9,7 @@ export const FONT_ASSETS = {
   [FONTS.heading]: BricolageGrotesque_700Bold,
   [FONTS.medium]: Figtree_500Medium,
   [FONTS.bold]: Figtree_700Bold,
-  ...FontAwesome6.font,
+  // `FontAwesome6.font` has eight fonts, and `Icon` draws only with these two.
+  ...FontAwesome6.StyledIconSet("solid").font,
+  ...FontAwesome6.StyledIconSet("brand").font,
 };
