@@ -19,6 +19,10 @@ export function useAchievements(): AchievementProgress[] {
   );
 }
 
+export function useHasUncelebratedAchievements(): boolean {
+  return useStore(useStores().progress, (state) => state.uncelebratedCodes.length > 0);
+}
+
 /** Unlocked here and not yet shown. Once shown, pass their codes to the `markAchievementsCelebrated` action. */
 export function useUncelebratedAchievements(): AchievementProgress[] {
   const codes = useStore(useStores().progress, (state) => state.uncelebratedCodes);

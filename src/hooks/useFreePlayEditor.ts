@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { useStore } from "zustand";
 
 import type { StoredPreset } from "@/src/storage/presetRepository";
@@ -29,5 +30,6 @@ export function useFreePlayEditor(): FreePlayEditor {
 /** Returns the preset that is open in Free Play, unless the sound was never saved or its preset was deleted. */
 export function useOpenPreset(): StoredPreset | undefined {
   const presetId = useStore(useFreePlayEditor().store, ({ draft }) => draft.presetId);
-  return useStore(useStores().presets, ({ presets }) => presets.find(({ id }) => id === presetId));
+  const presets = useStore(useStores().presets, (state) => (presetId === null ? undefined : state.presets));
+  return useMemo(() => presets?.find(({ id }) => id === presetId), [presets, presetId]);
 }

@@ -20,7 +20,9 @@ export const sqliteDatabase: Database = {
     const file = await getOpenFile(fileName);
     return {
       async runStatement(sql, parameters = []) {
-        await file.runAsync(sql, parameters);
+        // `runAsync` waits for three native calls (prepare, run and finalize), and `execAsync` for one.
+        if (parameters.length === 0) await file.execAsync(sql);
+        else await file.runAsync(sql, parameters);
       },
       getRows: (sql, parameters = []) => file.getAllAsync(sql, parameters),
     };

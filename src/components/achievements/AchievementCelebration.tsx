@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
 import { useIsAnySheetOpen } from "@/src/components/ui/openSheets";
-import { useUncelebratedAchievements } from "@/src/hooks/useAchievements";
+import { useHasUncelebratedAchievements } from "@/src/hooks/useAchievements";
 
 import { AchievementSheet } from "./AchievementSheet";
 
@@ -25,6 +25,6 @@ function DelayedAchievementSheet() {
 /** Shows new achievements while its screen is focused, once no other sheet is open. */
 export function AchievementCelebration() {
   const isFocused = useIsFocused();
-  const hasNewAchievements = useUncelebratedAchievements().length > 0;
+  const hasNewAchievements = useHasUncelebratedAchievements();
   return isFocused && hasNewAchievements ? <DelayedAchievementSheet /> : null;
 }

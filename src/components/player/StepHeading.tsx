@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import type { Step } from "@/domain/course/steps";
@@ -19,7 +20,12 @@ type StepHeadingProps = {
   isDense?: boolean;
 };
 
-export function StepHeading({ step, overline, caption, isDense = false }: StepHeadingProps) {
+export const StepHeading = memo(function StepHeading({
+  step,
+  overline,
+  caption,
+  isDense = false,
+}: StepHeadingProps) {
   const palette = usePalette();
   const isCompactScreen = useIsCompactScreen();
   useAnnouncement(step.title);
@@ -42,4 +48,4 @@ export function StepHeading({ step, overline, caption, isDense = false }: StepHe
       </View>
     </Entrance>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import { Chip } from "@/src/components/ui/Chip";
@@ -8,7 +9,10 @@ import type { StepPlayback } from "./useStepPlayback";
 
 type TransportChipsProps = { stepPlayback: StepPlayback; hasKeyboard?: boolean };
 
-export function TransportChips({ stepPlayback, hasKeyboard = false }: TransportChipsProps) {
+export const TransportChips = memo(function TransportChips({
+  stepPlayback,
+  hasKeyboard = false,
+}: TransportChipsProps) {
   const { isKeyboardOn, setKeyboardOn, playSound } = stepPlayback;
   const { hasBacking, stopSequence } = usePlayback();
   const isPlaying = useIsSequencePlaying();
@@ -51,4 +55,4 @@ export function TransportChips({ stepPlayback, hasKeyboard = false }: TransportC
       )}
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 import type { Step } from "@/domain/course/steps";
 import type { Sequence } from "@/domain/synth/sequence";
@@ -32,5 +32,8 @@ export function useStepPlayback({ id, sequence }: Pick<Step, "id" | "sequence">)
     }, [id, playNarration, stopNarration]),
   );
 
-  return { sequence, isKeyboardOn, setKeyboardOn, playSound };
+  return useMemo(
+    () => ({ sequence, isKeyboardOn, setKeyboardOn, playSound }),
+    [sequence, isKeyboardOn, playSound],
+  );
 }

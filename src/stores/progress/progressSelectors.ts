@@ -29,10 +29,16 @@ export function selectHearts(stores: StateStores): HeartStatus {
   return { ...hearts, isUnlimited, isOutOfHearts: hearts.count === 0 };
 }
 
+/** Every act and checkpoint of Path selects these on each store update, the clock's ticks included. */
+const startedLessonIdsCache = new WeakMap<ProgressState["lessons"], string[]>();
+
 export function selectStartedLessonIds({ progress }: StateStores): string[] {
-  return Object.entries(progress.getState().lessons)
-    .filter(([, { status }]) => status === "inProgress")
-    .map(([lessonId]) => lessonId);
+  const { lessons } = progress.getState();
+  const lessonIds =
+    startedLessonIdsCache.get(lessons) ??
+    Object.keys(lessons).filter((lessonId) => lessons[lessonId]?.status === "inProgress");
+  startedLessonIdsCache.set(lessons, lessonIds);
+  return lessonIds;
 }
 
 /** Soonest first. An item whose step has left the course is ignored. */

@@ -23,13 +23,20 @@ const SCREEN_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: COLO
 const TAB_OPTIONS = SYNTH_SECTIONS.map((section) => ({ value: section, label: SECTION_LABELS[section] }));
 
 function renderTabBar({ state, navigation }: BottomTabBarProps) {
+  const selectedSection = SYNTH_SECTIONS[state.index] ?? null;
+
+  /** One tap can call it twice, and each navigation renders every navigator. */
+  function selectSection(section: SynthSection) {
+    if (section !== selectedSection) navigation.navigate(section);
+  }
+
   return (
     <Segments
       label="Synth sections"
       role="tab"
       options={TAB_OPTIONS}
-      value={SYNTH_SECTIONS[state.index] ?? null}
-      onChange={(section) => navigation.navigate(section)}
+      value={selectedSection}
+      onChange={selectSection}
     />
   );
 }
