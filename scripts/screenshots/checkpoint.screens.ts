@@ -25,7 +25,7 @@ test("checkpoint", async ({ page }) => {
   await driver.followFeedback(step);
   await captureScreen(page, "checkpoint-passed");
   await pressButton(page, "Continue");
-  await page.getByText("+50 XP").waitFor();
+  await page.getByText("+50 XP").filter({ visible: true }).waitFor();
   await captureScreen(page, "checkpoint-saved-level-up");
 });
 
