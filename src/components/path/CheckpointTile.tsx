@@ -9,7 +9,7 @@ import { useCourseItemOpener } from "./useCourseItemOpener";
 const REWARD_TEXT = `+${XP_AMOUNTS.checkpoint} XP`;
 
 const DETAILS: Record<AccessState, string> = {
-  proLocked: `Pro · ${REWARD_TEXT}`,
+  proLocked: "With Pro",
   orderLocked: REWARD_TEXT,
   available: REWARD_TEXT,
   inProgress: REWARD_TEXT,

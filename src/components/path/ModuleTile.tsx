@@ -19,7 +19,7 @@ export const ModuleTile = memo(function ModuleTile({
   const { id: moduleId, title, lessonIds } = courseModule;
   const lessonCountText = formatCount(lessonIds.length, "lesson");
   const details: Record<AccessState, string> = {
-    proLocked: `Pro · ${lessonCountText}`,
+    proLocked: "With Pro",
     orderLocked: lessonCountText,
     available: lessonCountText,
     inProgress: `${completedLessonCount} / ${lessonIds.length}`,

@@ -11,7 +11,7 @@ import { COLORS } from "@/src/components/ui/tokens";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { useHearts, useLevel, useStreak } from "@/src/hooks/useProgress";
 
-const PILL_CLASSES = "min-h-11 flex-row items-center gap-2 rounded-full bg-surface px-3.5";
+const PILL_CLASSES = "min-h-11 flex-row items-center gap-1.5 rounded-full bg-surface px-3";
 
 export function PathHeader() {
   const navigation = useNavigation();
@@ -51,17 +51,17 @@ export function PathHeader() {
       <Touchable
         label={`Level ${level}, ${xp} XP`}
         onPress={() => navigation.navigate("Tabs", { screen: "Profile" })}
-        className="min-h-11 flex-1 justify-center gap-0.5 rounded-full bg-surface px-5 pb-1.5 pt-1"
+        className="min-h-11 flex-1 justify-center gap-0.5 rounded-[22px] bg-surface px-4 pb-1.5 pt-1"
       >
-        <View className="flex-row justify-between gap-2">
-          <Text variant="smallBold" isTabular numberOfLines={1}>
+        <View className="flex-row flex-wrap justify-between gap-x-1">
+          <Text variant="smallBold" isTabular>
             Level {level}
           </Text>
           <Text
             variant="smallBold"
             color={COLORS.secondaryText}
             isTabular
-            numberOfLines={1}
+
             className="shrink"
           >
             {xp} XP

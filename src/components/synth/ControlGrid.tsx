@@ -22,6 +22,8 @@ type ControlGridProps = {
 
 function getControlSize(controlCount: number, isCompactScreen: boolean): ControlSize {
   if (controlCount === 1) return isCompactScreen ? "medium" : "large";
+  // Four small knobs would touch in one row of a narrow phone.
+  if (controlCount === 4 && isCompactScreen) return "tiny";
   return controlCount <= 3 && !isCompactScreen ? "medium" : "small";
 }
 

@@ -13,7 +13,7 @@ export function SectionHeader({ title, detail, subtitle }: SectionHeaderProps) {
           {title}
         </Text>
         {detail !== undefined && (
-          <Text variant="small" color={COLORS.secondaryText} isTabular>
+          <Text variant="small" color={COLORS.secondaryText} isTabular className="shrink-0">
             {detail}
           </Text>
         )}
