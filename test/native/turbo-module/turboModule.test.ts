@@ -106,13 +106,21 @@ describe("control methods", () => {
     },
   );
 
-  it("run the sequence ahead of the backing track by the output latency", () => {
-    const samples = runScenario(hostPath, async ({ synth, device, waitForCheck }) => {
+  it("run the sequence ahead of a playing backing track by the output latency", () => {
+    const samples = runScenario(hostPath, async ({ synth, device, waitForCheck, waitUntil }) => {
       device.setLatencySeconds(0.2);
       await synth.startOutput();
       await waitForCheck();
       const noteAtTenSeconds = [10, 50, 60, 1];
       synth.startSequence(60, 64, noteAtTenSeconds);
+      // A track counts as playing once its readings span the output latency.
+      let firstReadingMs;
+      await waitUntil(() => {
+        synth.syncTransport(0);
+        device.skipFrames(32);
+        firstReadingMs ??= Date.now();
+        return Date.now() - firstReadingMs > 200;
+      });
       synth.syncTransport(9.8);
       return device.renderFrames(4800);
     });
