@@ -1,6 +1,6 @@
 import { clamp } from "../math";
 import { calculateNextDifficulty, convertDifficultyToDifference, STARTING_DIFFICULTY } from "./staircase";
-import { estimateThreshold, type ListeningTask, type Trial } from "./threshold";
+import { estimateThreshold, hasEvidenceOfHearing, type ListeningTask, type Trial } from "./threshold";
 import type { DrillRound } from "../sync/records";
 
 export const ROUND_QUESTION_COUNT = 10;
@@ -12,7 +12,8 @@ export type RoundState = {
   task: ListeningTask;
   /** The difficulty of the next question. */
   difficulty: number;
-  earlierTrials: Trial[];
+  /** The trials of each earlier round, oldest first. */
+  earlierTrialsByRound: Trial[][];
   trials: Trial[];
 };
 
@@ -35,27 +36,29 @@ export function startRound(task: ListeningTask, earlierRounds: readonly RoundRes
   return {
     task,
     difficulty: clamp(earlierRounds.at(-1)?.nextDifficulty ?? STARTING_DIFFICULTY, 0, 1),
-    earlierTrials: earlierRounds.flatMap(({ trialHistory }) => decodeTrials(trialHistory)),
+    earlierTrialsByRound: earlierRounds.map(({ trialHistory }) => decodeTrials(trialHistory)),
     trials: [],
   };
 }
 
 export function applyDrillAnswer(state: RoundState, isCorrect: boolean): RoundState {
-  const { task, difficulty, earlierTrials, trials } = state;
-  const hasMissedBefore = [...earlierTrials, ...trials].some((trial) => !trial.isCorrect);
+  const { task, difficulty, earlierTrialsByRound, trials } = state;
+  const earlierOutcomes = [...earlierTrialsByRound, trials].flat().map((trial) => trial.isCorrect);
   return {
     ...state,
-    difficulty: calculateNextDifficulty(difficulty, { isCorrect, hasMissedBefore }),
+    difficulty: calculateNextDifficulty(difficulty, [...earlierOutcomes, isCorrect]),
     trials: [...trials, { difference: convertDifficultyToDifference(task.range, difficulty), isCorrect }],
   };
 }
 
-export function summarizeRound({ task, difficulty, earlierTrials, trials }: RoundState): RoundResult {
+export function summarizeRound({ task, difficulty, earlierTrialsByRound, trials }: RoundState): RoundResult {
+  const trialsByRound = [...earlierTrialsByRound, trials];
+  const recentTrials = trialsByRound.flat().slice(-ESTIMATE_TRIAL_COUNT);
   return {
     correctCount: trials.filter(({ isCorrect }) => isCorrect).length,
     questionCount: trials.length,
     nextDifficulty: difficulty,
     trialHistory: encodeTrials(trials),
-    threshold: estimateThreshold([...earlierTrials, ...trials].slice(-ESTIMATE_TRIAL_COUNT), task),
+    threshold: hasEvidenceOfHearing(trialsByRound, task) ? estimateThreshold(recentTrials, task) : null,
   };
 }

@@ -1,25 +1,23 @@
 import { convertDifficultyToDifference } from "@/domain/drills/staircase";
 import { getDrillSkill, getListeningTask } from "@/src/data/drills/skills";
 
-import { calculateMedian, listFinalEstimates, simulateListeners } from "./simulatedListeners";
+import { calculateMedian, listFinalEstimates, ROUND_COUNT, simulateListeners } from "./simulatedListeners";
 
 const LISTENER_COUNT = 1000;
-const GUESSER_COUNT = 10_000;
+const GUESSER_COUNT = 100_000;
 const THRESHOLD_DIFFICULTIES = [0.15, 0.3, 0.5, 0.7, 0.9];
 
 function formatPercent(fraction: number): string {
-  return `${(100 * fraction).toFixed(2)}%`;
+  return `${(100 * fraction).toFixed(3)}%`;
 }
 
+/** Returns the share of `listeners` who have an estimate after each round. */
 function summarizeClaims(listeners: (number | null)[][]) {
-  const formatClaimRate = (roundIndex: number) =>
-    formatPercent(listeners.filter((estimates) => estimates[roundIndex] !== null).length / listeners.length);
-  return {
-    "claim, round 1": formatClaimRate(0),
-    "round 2": formatClaimRate(1),
-    "round 3": formatClaimRate(2),
-    "round 5": formatClaimRate(4),
-  };
+  const columns = Array.from({ length: ROUND_COUNT }, (_, roundIndex) => {
+    const claimCount = listeners.filter((estimates) => estimates[roundIndex] !== null).length;
+    return [`round ${roundIndex + 1}`, formatPercent(claimCount / listeners.length)];
+  });
+  return Object.fromEntries(columns);
 }
 
 // The argument is a skill id.

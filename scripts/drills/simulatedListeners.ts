@@ -5,11 +5,11 @@ import {
   summarizeRound,
   type RoundResult,
 } from "@/domain/drills/drillRound";
-import { convertDifficultyToDifference, TARGET_CORRECT_RATE } from "@/domain/drills/staircase";
-import type { ListeningTask } from "@/domain/drills/threshold";
+import { convertDifficultyToDifference } from "@/domain/drills/staircase";
+import { THRESHOLD_CORRECT_RATE, type ListeningTask } from "@/domain/drills/threshold";
 import { createSeededRandom, type RandomSource } from "@/domain/random";
 
-const ROUND_COUNT = 5;
+export const ROUND_COUNT = 5;
 
 /** Returns the chance of a correct answer at a difference. */
 type SimulatedListener = (difference: number) => number;
@@ -22,7 +22,7 @@ function createListener(
 ): SimulatedListener {
   const slope = 1.5 + 2.5 * random();
   const span = 1 - guessRate - 0.05 * random();
-  const oddsAgainstAtThreshold = span / (TARGET_CORRECT_RATE - guessRate) - 1;
+  const oddsAgainstAtThreshold = span / (THRESHOLD_CORRECT_RATE - guessRate) - 1;
   return (difference) => guessRate + span / (1 + oddsAgainstAtThreshold * (threshold / difference) ** slope);
 }
 

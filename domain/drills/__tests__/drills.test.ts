@@ -19,21 +19,31 @@ function playRound(answers: string, earlierRounds: RoundResult[] = []) {
   return summarizeRound(finalState);
 }
 
+function getFinalThreshold(answersByRound: string[]) {
+  const rounds: RoundResult[] = [];
+  for (const answers of answersByRound) rounds.push(playRound(answers, rounds));
+  return rounds.at(-1).threshold;
+}
+
 function listDifferences({ trialHistory }: RoundResult) {
   return decodeTrials(trialHistory).map(({ difference }) => difference);
 }
 
 describe("the staircase", () => {
-  it("gets one step harder after a correct answer", () => {
-    expect(calculateNextDifficulty(5 / 15, { isCorrect: true, hasMissedBefore: true })).toBe(6 / 15);
+  it("stays level after one correct answer", () => {
+    expect(calculateNextDifficulty(5 / 15, [false, true])).toBe(5 / 15);
+  });
+
+  it("gets one step harder after two correct answers in a row", () => {
+    expect(calculateNextDifficulty(5 / 15, [false, true, true])).toBe(6 / 15);
   });
 
   it("gets two steps harder until the first miss", () => {
-    expect(calculateNextDifficulty(4 / 15, { isCorrect: true, hasMissedBefore: false })).toBe(6 / 15);
+    expect(calculateNextDifficulty(4 / 15, [true, true, true])).toBe(6 / 15);
   });
 
   it("gets four steps easier after a miss", () => {
-    expect(calculateNextDifficulty(10 / 15, { isCorrect: false, hasMissedBefore: true })).toBe(6 / 15);
+    expect(calculateNextDifficulty(10 / 15, [false, true, false])).toBe(6 / 15);
   });
 
   it("spaces differences by equal ratios", () => {
@@ -44,8 +54,8 @@ describe("the staircase", () => {
     expect(listDifferences(playRound("y"))).toEqual([32]);
   });
 
-  it("carries its difficulty and its step size into the next round", () => {
-    const firstRound = playRound("yyyyyn");
+  it("carries its difficulty and its run of correct answers into the next round", () => {
+    const firstRound = playRound("yyyyyny");
 
     expect(listDifferences(playRound("yy", [firstRound]))).toEqual([8, 6.35]);
   });
@@ -60,22 +70,46 @@ describe("the staircase", () => {
 });
 
 describe("the threshold", () => {
-  it("is the hardest difference after a perfect first round", () => {
-    expect(playRound("yyyyyyyyyy").threshold).toBe(1);
+  const PERFECT_ROUND = "yyyyyyyyyy";
+  const WEAK_ROUND = "yyyyyyyynn";
+  const CHANCE_ROUND = "yynynnynyn";
+
+  it("is withheld after one perfect round, which one guesser in 1,024 plays", () => {
+    expect(getFinalThreshold([PERFECT_ROUND])).toBeNull();
+  });
+
+  it("is the hardest difference after two perfect rounds", () => {
+    expect(getFinalThreshold([PERFECT_ROUND, PERFECT_ROUND])).toBe(1);
   });
 
   it("is withheld after a lucky start", () => {
-    expect(playRound("yyyyynynyn").threshold).toBeNull();
+    expect(getFinalThreshold(["yyyyynynyn"])).toBeNull();
   });
 
   it("is withheld after five rounds at chance", () => {
-    expect(playRound("yynynnynyn".repeat(5)).threshold).toBeNull();
+    expect(getFinalThreshold(Array(5).fill(CHANCE_ROUND))).toBeNull();
   });
 
   it("pools the answers of earlier rounds", () => {
-    const firstRound = playRound("yyyyynyyyy");
+    expect(getFinalThreshold(["yyyyynyyyy", "yyyynyyyyy", "yyynyyyyyy"])).toBeCloseTo(3, 0);
+  });
 
-    expect(playRound("nyyyynyyyy", [firstRound]).threshold).toBeCloseTo(4, 0);
+  it("is withheld after five weak rounds", () => {
+    expect(getFinalThreshold(Array(5).fill(WEAK_ROUND))).toBeNull();
+  });
+
+  it("is found once more weak rounds add to the evidence", () => {
+    expect(getFinalThreshold(Array(8).fill(WEAK_ROUND))).toBeCloseTo(24, 0);
+  });
+
+  it("is found for a learner who guessed for twenty rounds before listening", () => {
+    expect(
+      getFinalThreshold([...Array(20).fill(CHANCE_ROUND), ...Array(5).fill(PERFECT_ROUND)]),
+    ).not.toBeNull();
+  });
+
+  it("is withheld again from a listener who starts to guess", () => {
+    expect(getFinalThreshold([...Array(5).fill(PERFECT_ROUND), ...Array(5).fill(CHANCE_ROUND)])).toBeNull();
   });
 
   it("forgets answers that are more than five rounds old", () => {

@@ -1,7 +1,7 @@
 import { convertDifficultyToDifference } from "@/domain/drills/staircase";
 import { DRILL_SKILLS, getListeningTask } from "@/src/data/drills/skills";
 
-import { calculateMedian, listFinalEstimates, simulateListeners } from "../simulatedListeners";
+import { calculateMedian, simulateListeners } from "../simulatedListeners";
 
 describe.each(DRILL_SKILLS)("after five rounds of $id", (skill) => {
   const task = getListeningTask(skill);
@@ -18,13 +18,10 @@ describe.each(DRILL_SKILLS)("after five rounds of $id", (skill) => {
       expect(Math.abs(medianEstimate / threshold - 1)).toBeLessThan(0.25);
     },
   );
-});
 
-// The rate cannot be 0: a guesser who gets 41 of 50 by luck has the answers of a listener.
-it("claims no threshold for at least 99.9% of guessers after five rounds", () => {
-  const guessers = DRILL_SKILLS.flatMap((skill) =>
-    simulateListeners({ task: getListeningTask(skill), threshold: Infinity, listenerCount: 100 }),
-  );
+  it("none of 100 guessers has had a threshold in any round", () => {
+    const guessers = simulateListeners({ task, threshold: Infinity, listenerCount: 100 });
 
-  expect(listFinalEstimates(guessers).length / guessers.length).toBeLessThan(0.001);
+    expect(guessers.flat().filter((estimate) => estimate !== null)).toEqual([]);
+  });
 });
