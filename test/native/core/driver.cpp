@@ -1,8 +1,9 @@
-// Usage: driver render | flood | full-queue
+// Usage: driver render | flood | full-queue | hard-sync
 // Runs one scenario against the core. The tests beside this file assert on what it writes to stdout.
 
 #include <algorithm>
 #include <atomic>
+#include <cfenv>
 #include <cmath>
 #include <cstdio>
 #include <iostream>
@@ -197,6 +198,16 @@ void runFullQueue() {
   std::printf(R"({"heldPeak": %f, "finalPeak": %g})", heldPeak, renderPeakAfterRelease(engine));
 }
 
+/// Plays one note, which leaves three lanes idle. UBSan does not check a vector's conversion to integers.
+void runHardSync() {
+  Engine engine(48000);
+  engine.setParameter(static_cast<int>(earshape::Parameter::HardSync), 1);
+  engine.startNote(60, 1);
+  std::feclearexcept(FE_INVALID);
+  renderPeak(engine, kMaxFrameCount);
+  std::printf(R"({"hasInvalidOperation": %s})", std::fetestexcept(FE_INVALID) ? "true" : "false");
+}
+
 }  // namespace
 
 int main(int argumentCount, char** arguments) {
@@ -208,8 +219,11 @@ int main(int argumentCount, char** arguments) {
     runFlood();
   } else if (scenario == "full-queue") {
     runFullQueue();
+  } else if (scenario == "hard-sync") {
+    runHardSync();
   } else {
-    std::fprintf(stderr, "scenario must be render, flood or full-queue, got \"%s\"\n", scenario.c_str());
+    std::fprintf(stderr, "scenario must be render, flood, full-queue or hard-sync, got \"%s\"\n",
+                 scenario.c_str());
     return 2;
   }
 }

@@ -42,6 +42,10 @@ describe.each([
     });
   });
 
+  it("computes no NaN in the idle lanes of a hard-synced note", () => {
+    expect(JSON.parse(runScenario("hard-sync").toString())).toEqual({ hasInvalidOperation: false });
+  });
+
   it("renders random patches as wasm does", () => {
     expect(hashNativeOutput(runScenario("render", RENDER_JOBS_INPUT))).toEqual(hashWasmOutput());
   });
