@@ -84,5 +84,6 @@ module.exports = {
     ],
     "./plugins/withSynth",
   ],
+  experiments: { reactCompiler: true },
   extra: { settings },
 };

@@ -12,6 +12,13 @@ function createPlatformProject(platform) {
     testMatch: ["**/*.test.{ts,tsx}"],
     testPathIgnorePatterns: ["<rootDir>/src/(data|storage|stores)/"],
     moduleNameMapper,
+    // As in Metro, the app's own files go through React Compiler.
+    transform: {
+      "^(?!.*node_modules).+\\.tsx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+      ],
+    },
     setupFilesAfterEnv: ["<rootDir>/test/setup/setUpReactNative.ts"],
   };
 }

@@ -6,6 +6,8 @@ import { useStores } from "./useStores";
 
 /** Returns the current time, and renders again every `refreshIntervalMs`, which must be at least a second. */
 export function useNowMs(refreshIntervalMs = MINUTE_MS): number {
+  // React Compiler would keep the first result of `getState`.
+  "use no memo";
   const { time } = useStores();
   useStore(time, ({ nowMs }) => Math.floor(nowMs / refreshIntervalMs));
   return time.getState().nowMs;
