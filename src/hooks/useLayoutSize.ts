@@ -9,6 +9,8 @@ export function useLayoutSize(): [Size, (event: LayoutChangeEvent) => void] {
 
   function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const { width, height } = layout;
+    // A hidden view can report no size. Keeping the last one saves drawing its content again.
+    if (width === 0 && height === 0) return;
     if (width !== size.width || height !== size.height) setSize({ width, height });
   }
 

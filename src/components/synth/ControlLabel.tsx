@@ -25,7 +25,7 @@ type ValueTextProps = Pick<ControlProps, "store" | "controlId"> & { variant: Tex
 
 export function ValueText({ store, controlId, variant, color }: ValueTextProps) {
   const maxLabelScale = useMaxLabelScale();
-  const valueText = useStore(store, ({ patch }) => formatControlValue(patch, controlId));
+  const valueText = useStore(store, ({ labelPatch }) => formatControlValue(labelPatch, controlId));
 
   return (
     <Text

@@ -1,5 +1,6 @@
 import {
   Platform,
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
@@ -34,9 +35,9 @@ export function Text({ variant = "body", color = COLORS.text, isTabular, style, 
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        TEXT_STYLES[variant],
+        styles[variant],
         { color },
-        isTabular && { fontVariant: ["tabular-nums"] },
+        isTabular && styles.tabular,
         props.adjustsFontSizeToFit && Platform.OS === "ios" && getShrinkableStyle(variant),
         style,
       ]}
@@ -44,3 +45,5 @@ export function Text({ variant = "body", color = COLORS.text, isTabular, style, 
     />
   );
 }
+
+const styles = StyleSheet.create({ ...TEXT_STYLES, tabular: { fontVariant: ["tabular-nums"] } });

@@ -19,7 +19,7 @@ export const INIT_SOUND: Sound = { name: "Untitled", params: INIT_PATCH };
 /** `draft.params` is the patch after the last finished edit, so it does not change during a drag. */
 export type EditorState = { draft: FreePlayDraft; undoStack: PatchParams[]; redoStack: PatchParams[] };
 
-type PatchOutput = Pick<PlaybackActions, "setPatch" | "switchPatch">;
+type PatchOutput = Pick<PlaybackActions, "setPatch" | "setControl" | "switchPatch">;
 
 function createDraft({ name, params, presetId, sequenceId }: Sound): FreePlayDraft {
   return { name, params, savedParams: params, presetId: presetId ?? null, sequenceId: sequenceId ?? null };
@@ -43,8 +43,8 @@ export function createFreePlayEditor(
   let output: PatchOutput | null = null;
 
   // Its start patch is the init patch, so a double tap resets a knob to its default.
-  const patchStore = createPatchStore(INIT_PATCH, (patch) => output?.setPatch(patch));
-  patchStore.setState({ patch: initialDraft.params });
+  const patchStore = createPatchStore(INIT_PATCH, (patch, controlId) => output?.setControl(patch, controlId));
+  patchStore.getState().setPatch(initialDraft.params);
 
   function updateDraft(changes: Partial<FreePlayDraft>, history?: Omit<EditorState, "draft">) {
     const draft = { ...store.getState().draft, ...changes };
@@ -54,7 +54,7 @@ export function createFreePlayEditor(
 
   function replacePatch(patch: PatchParams) {
     output?.setPatch(patch);
-    patchStore.setState({ patch });
+    patchStore.getState().setPatch(patch);
   }
 
   patchStore.subscribe(({ patch, dragCount }) => {
@@ -84,7 +84,7 @@ export function createFreePlayEditor(
     loadSound(sound: Sound) {
       updateDraft(createDraft(sound), { undoStack: [], redoStack: [] });
       output?.switchPatch(sound.params);
-      patchStore.setState({ patch: sound.params });
+      patchStore.getState().setPatch(sound.params);
     },
 
     markSaved(preset: { id: string; name: string }, savedParams: PatchParams) {

@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { getControlValue } from "@/domain/synth/controls";
 import { INIT_PATCH } from "@/domain/synth/patch";
+import { isRouteId } from "@/domain/synth/routes";
 import type { Narration } from "@/src/data/course/courseAudio";
 import type { AudioAsset } from "@/src/services/audio/audioPlayer";
 import type { Services } from "@/src/services/services";
@@ -107,6 +109,12 @@ export function createPlayback(
     setPatch(newPatch) {
       patch = newPatch;
       if (output.isOwner()) synthEngine.setPatch(patch);
+    },
+    setControl(newPatch, controlId) {
+      // Two matrix slots on one route add up, so a route's amount does not tell the engine enough.
+      if (isRouteId(controlId)) return actions.setPatch(newPatch);
+      patch = newPatch;
+      if (output.isOwner()) synthEngine.setParameter(controlId, getControlValue(patch, controlId));
     },
     switchPatch(newPatch) {
       actions.setPatch(newPatch);

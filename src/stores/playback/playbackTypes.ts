@@ -1,4 +1,4 @@
-import type { PatchParams } from "@/domain/synth/patchParams";
+import type { ControlId, PatchParams } from "@/domain/synth/patchParams";
 import type { Sequence } from "@/domain/synth/sequence";
 import type { NarrationCue } from "@/src/data/course/courseAudio";
 
@@ -20,6 +20,8 @@ export type PlaybackActions = {
   hasNarration(stepId: string): boolean;
   /** Applies an edit to the current sound, whose effect tails ring on. */
   setPatch(patch: PatchParams): void;
+  /** A faster `setPatch`, for a patch that differs from the last one only in `controlId`. */
+  setControl(patch: PatchParams, controlId: ControlId): void;
   /** Changes to another sound at the same position in the sequence, and clears the effect tails. */
   switchPatch(patch: PatchParams): void;
   /** A sequence that is already playing keeps its position. */

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { PARAMETERS } from "@/domain/synth/parameters";
@@ -35,7 +35,7 @@ function TraceLayout({
   children: RenderDrawing;
 }) {
   const { width, height } = size;
-  const traceSize = useMemo(() => ({ width, height: height * HEIGHT_FRACTIONS.trace }), [width, height]);
+  const traceSize = { width, height: height * HEIGHT_FRACTIONS.trace };
   if (height < MIN_HEIGHT_WITH_TRACE) return children(size);
 
   return (

@@ -1,6 +1,5 @@
-import { memo } from "react";
 import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import { Path } from "react-native-svg";
 import { useStore } from "zustand";
 
 import type { Wavetable } from "@/domain/synth/patchParams";
@@ -9,6 +8,7 @@ import type { PatchStore } from "@/src/stores/patchStore";
 
 import { ValueText } from "../../synth/ControlLabel";
 import { createWavetableCurve } from "../../synth/plots/signalCurves";
+import { Canvas } from "../../ui/line-art/Canvas";
 import { buildCurvePath } from "../../ui/line-art/drawing";
 import { COLORS } from "../../ui/tokens";
 
@@ -19,7 +19,7 @@ const STROKE_WIDTH = 2.5;
 
 type FrameProps = { wavetable: Wavetable; position: number; size: Size; isFaint?: boolean };
 
-const Frame = memo(function Frame({ wavetable, position, size, isFaint = false }: FrameProps) {
+function Frame({ wavetable, position, size, isFaint = false }: FrameProps) {
   const frame = {
     width: (1 - DEPTH.x) * size.width,
     height: (1 - DEPTH.y) * size.height,
@@ -35,23 +35,27 @@ const Frame = memo(function Frame({ wavetable, position, size, isFaint = false }
       strokeWidth={isFaint ? 1.25 : STROKE_WIDTH}
     />
   );
-});
+}
 
 type WavetableStackProps = { store: PatchStore; oscillator: "osc1" | "osc2"; size: Size };
+
+function CurrentFrame({ store, oscillator, size }: WavetableStackProps) {
+  const { wavetable, position } = useStore(store, ({ patch }) => patch[oscillator]);
+  return <Frame wavetable={wavetable} position={position} size={size} />;
+}
 
 /** Draws the wavetable's frames one behind another, with the frame at the oscillator's position in front. */
 export function WavetableStack({ store, oscillator, size }: WavetableStackProps) {
   const wavetable = useStore(store, ({ patch }) => patch[oscillator].wavetable);
-  const position = useStore(store, ({ patch }) => patch[oscillator].position);
 
   return (
-    <View>
-      <Svg width={size.width} height={size.height} fill="none" strokeLinecap="round" strokeLinejoin="round">
+    <View style={size}>
+      <Canvas {...size}>
         {FAINT_FRAME_POSITIONS.map((framePosition) => (
           <Frame key={framePosition} wavetable={wavetable} position={framePosition} size={size} isFaint />
         ))}
-        <Frame wavetable={wavetable} position={position} size={size} />
-      </Svg>
+        <CurrentFrame store={store} oscillator={oscillator} size={size} />
+      </Canvas>
       <View className="absolute -bottom-1 right-0">
         <ValueText
           store={store}

@@ -1,15 +1,12 @@
 import { View, type AccessibilityActionEvent, type NativeSyntheticEvent } from "react-native";
 import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
 
 import { getControlDefinition } from "@/domain/synth/controls";
 import { formatControlValue } from "@/domain/synth/formatting";
-import { getKnobOrigin, getKnobPosition } from "@/domain/synth/knobPositions";
-import { getModulationRange, type ValueRange } from "@/domain/synth/modulation";
-import type { ControlId, PatchParams } from "@/domain/synth/patchParams";
+import { getKnobPosition } from "@/domain/synth/knobPositions";
 
 import type { ControlProps } from "../controlProps";
-import { KnobDial, type DialPositions } from "./KnobDial";
+import { KnobDial } from "./KnobDial";
 import { stepKnob } from "./knobDrag";
 
 const ACCESSIBILITY_ACTIONS = [
@@ -32,29 +29,16 @@ const STEP_DELTAS: Record<string, number> = {
   Home: -Infinity,
 };
 
-function getDialPositions(patch: PatchParams, controlId: ControlId, hint?: ValueRange): DialPositions {
-  const modulation = getModulationRange(patch, controlId);
-  return {
-    position: getKnobPosition(patch, controlId),
-    origin: getKnobOrigin(controlId),
-    modulationStart: modulation && getKnobPosition(patch, controlId, modulation.minValue),
-    modulationEnd: modulation && getKnobPosition(patch, controlId, modulation.maxValue),
-    hintStart: hint && getKnobPosition(patch, controlId, hint.minValue),
-    hintEnd: hint && getKnobPosition(patch, controlId, hint.maxValue),
-  };
-}
-
 type AdjustableDialProps = Pick<ControlProps, "store" | "controlId" | "hint" | "isDisabled"> & {
   diameter: number;
 };
 
-/** The part of a knob that follows its value, and that a screen reader or a hardware keyboard adjusts. */
+/** The part of a knob that a screen reader or a hardware keyboard adjusts. */
 export function AdjustableDial({ store, controlId, diameter, hint, isDisabled }: AdjustableDialProps) {
   const { name, description } = getControlDefinition(controlId);
-  const valueText = useStore(store, ({ patch }) => formatControlValue(patch, controlId));
-  const positions = useStore(
-    store,
-    useShallow(({ patch }) => getDialPositions(patch, controlId, hint)),
+  const valueText = useStore(store, ({ labelPatch }) => formatControlValue(labelPatch, controlId));
+  const percent = useStore(store, ({ labelPatch }) =>
+    Math.round(100 * getKnobPosition(labelPatch, controlId)),
   );
 
   const inputHandlers = {
@@ -82,12 +66,13 @@ export function AdjustableDial({ store, controlId, diameter, hint, isDisabled }:
       aria-disabled={isDisabled}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.round(positions.position * 100)}
+      aria-valuenow={percent}
       aria-valuetext={valueText}
       tabIndex={0}
+      style={{ width: diameter, height: diameter }}
       {...(!isDisabled && inputHandlers)}
     >
-      <KnobDial diameter={diameter} positions={positions} />
+      <KnobDial store={store} controlId={controlId} hint={hint} diameter={diameter} />
     </View>
   );
 }

@@ -45,7 +45,7 @@ export function Knob({ isLabelBeside = false, ...props }: KnobProps) {
   const dragGesture = usePatchDrag(store, dragHandlers).enabled(!isDisabled);
   const resetGesture = Gesture.Tap()
     .withTestId(`reset:${controlId}`)
-    .enabled(!isDisabled)
+    .enabled(!isDisabled && !isDragging)
     .runOnJS(true)
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_MAX_DELAY_MS)

@@ -1,8 +1,15 @@
-import { memo } from "react";
-import Svg, { Circle, Path } from "react-native-svg";
+import { Circle, Path } from "react-native-svg";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
+import { getKnobOrigin, getKnobPosition } from "@/domain/synth/knobPositions";
+import { getModulationRange, type ValueRange } from "@/domain/synth/modulation";
+import type { ControlId, PatchParams } from "@/domain/synth/patchParams";
+
+import { Canvas } from "../../ui/line-art/Canvas";
 import { usePalette } from "../../ui/palette";
 import { COLORS } from "../../ui/tokens";
+import type { ControlProps } from "../controlProps";
 
 // The dial is drawn in a 100 by 100 box, centered on the origin.
 const SWEEP_RADIANS = 1.5 * Math.PI;
@@ -19,7 +26,7 @@ function formatPoint(position: number, radius: number): string {
 
 type ArcProps = { from: number; to: number; radius: number; width: number; color: string; opacity?: number };
 
-const Arc = memo(function Arc({ from, to, radius, width, color, opacity }: ArcProps) {
+function Arc({ from, to, radius, width, color, opacity }: ArcProps) {
   const start = Math.min(from, to);
   // An arc of zero length is not drawn, so the shortest one is a dot.
   const end = Math.max(from, to, start + 0.001);
@@ -28,42 +35,38 @@ const Arc = memo(function Arc({ from, to, radius, width, color, opacity }: ArcPr
   return (
     <Path
       d={`M${formatPoint(start, radius)}A${radius} ${radius} 0 ${largeArcFlag} 1 ${formatPoint(end, radius)}`}
-      fill="none"
       stroke={color}
       strokeOpacity={opacity}
       strokeWidth={width}
-      strokeLinecap="round"
     />
   );
-});
-
-const Cap = memo(function Cap() {
-  return (
-    <>
-      <Circle cy={2} r={CAP_RADIUS} fill={COLORS.text} fillOpacity={0.35} />
-      <Circle r={CAP_RADIUS} fill={COLORS.white} />
-    </>
-  );
-});
+}
 
 /** Each is a knob position in [0, 1]. */
-export type DialPositions = {
-  position: number;
-  origin: number;
-  modulationStart?: number;
-  modulationEnd?: number;
-  hintStart?: number;
-  hintEnd?: number;
-};
+function getDialPositions(patch: PatchParams, controlId: ControlId, hint?: ValueRange) {
+  const modulation = getModulationRange(patch, controlId);
+  return {
+    position: getKnobPosition(patch, controlId),
+    modulationStart: modulation && getKnobPosition(patch, controlId, modulation.minValue),
+    modulationEnd: modulation && getKnobPosition(patch, controlId, modulation.maxValue),
+    hintStart: hint && getKnobPosition(patch, controlId, hint.minValue),
+    hintEnd: hint && getKnobPosition(patch, controlId, hint.maxValue),
+  };
+}
 
-export function KnobDial({ diameter, positions }: { diameter: number; positions: DialPositions }) {
-  const { position, origin, modulationStart, modulationEnd, hintStart, hintEnd } = positions;
+type DialProps = Pick<ControlProps, "store" | "controlId" | "hint">;
+
+/** The arcs and the pointer, which are all that renders on each frame of a drag. */
+function DialMarks({ store, controlId, hint, trackWidth }: DialProps & { trackWidth: number }) {
   const palette = usePalette();
-  const trackWidth = diameter >= LARGE_DIAMETER ? 5.5 : 7;
+  const origin = getKnobOrigin(controlId);
+  const { position, modulationStart, modulationEnd, hintStart, hintEnd } = useStore(
+    store,
+    useShallow(({ patch }) => getDialPositions(patch, controlId, hint)),
+  );
 
   return (
-    <Svg width={diameter} height={diameter} viewBox="-50 -50 100 100">
-      <Arc from={0} to={1} radius={TRACK_RADIUS} width={trackWidth} color={COLORS.white} opacity={0.22} />
+    <>
       {hintStart !== undefined && hintEnd !== undefined && (
         <>
           <Arc from={hintStart} to={hintEnd} radius={TRACK_RADIUS} width={14} color={COLORS.white} />
@@ -80,13 +83,24 @@ export function KnobDial({ diameter, positions }: { diameter: number; positions:
           color={COLORS.modulation}
         />
       )}
-      <Cap />
       <Path
         d={`M${formatPoint(position, 12)}L${formatPoint(position, CAP_RADIUS - 6)}`}
         stroke={COLORS.text}
         strokeWidth={trackWidth * 0.7}
-        strokeLinecap="round"
       />
-    </Svg>
+    </>
+  );
+}
+
+export function KnobDial({ diameter, ...dialProps }: DialProps & { diameter: number }) {
+  const trackWidth = diameter >= LARGE_DIAMETER ? 5.5 : 7;
+
+  return (
+    <Canvas width={diameter} height={diameter} viewBox="-50 -50 100 100">
+      <Arc from={0} to={1} radius={TRACK_RADIUS} width={trackWidth} color={COLORS.white} opacity={0.22} />
+      <Circle cy={2} r={CAP_RADIUS} fill={COLORS.text} fillOpacity={0.35} />
+      <Circle r={CAP_RADIUS} fill={COLORS.white} />
+      <DialMarks {...dialProps} trackWidth={trackWidth} />
+    </Canvas>
   );
 }

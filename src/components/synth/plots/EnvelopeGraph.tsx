@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import Svg, { Path } from "react-native-svg";
+import { Path } from "react-native-svg";
 
 import type { Envelope } from "@/domain/synth/patchParams";
 import type { Size } from "@/src/hooks/useLayoutSize";
 
 import { createEnvelopeOutline, RELEASE_START_X } from "./envelopeLayout";
 import { TRACE_WIDTH } from "./livePaths";
+import { Canvas } from "../../ui/line-art/Canvas";
 import { buildCurvePath } from "../../ui/line-art/drawing";
 import { COLORS } from "../../ui/tokens";
 
@@ -17,7 +18,7 @@ export function EnvelopeGraph({ envelope, size, inset = TRACE_WIDTH, children }:
   const releaseX = inset + RELEASE_START_X * (size.width - 2 * inset);
 
   return (
-    <Svg width={size.width} height={size.height} strokeLinecap="round" strokeLinejoin="round">
+    <Canvas {...size}>
       <Path
         d={`M${releaseX} ${inset}V${size.height - inset}`}
         stroke={COLORS.white}
@@ -33,6 +34,6 @@ export function EnvelopeGraph({ envelope, size, inset = TRACE_WIDTH, children }:
         strokeWidth={TRACE_WIDTH}
       />
       {children}
-    </Svg>
+    </Canvas>
   );
 }

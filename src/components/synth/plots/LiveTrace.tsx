@@ -1,7 +1,6 @@
-import { memo, useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
 import Animated, { useAnimatedProps, useSharedValue } from "react-native-reanimated";
-import Svg, { Path } from "react-native-svg";
+import { Path } from "react-native-svg";
 
 import { useIsScreenVisible } from "@/src/hooks/useIsScreenVisible";
 import type { Size } from "@/src/hooks/useLayoutSize";
@@ -17,6 +16,7 @@ import {
   LEVEL_BAR_COUNT,
   TRACE_WIDTH,
 } from "./livePaths";
+import { Canvas } from "../../ui/line-art/Canvas";
 import { COLORS } from "../../ui/tokens";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -39,8 +39,9 @@ type LiveTraceProps = {
 };
 
 /** Draws the engine's output while the screen is visible. Frames go through a shared value, not a React render. */
-export const LiveTrace = memo(function LiveTrace({ kind, size, isBackdrop = false }: LiveTraceProps) {
+export function LiveTrace({ kind, size, isBackdrop = false }: LiveTraceProps) {
   const { createSampler, barCount } = TRACES[kind];
+  const { width, height } = size;
   const { synthEngine } = useServices();
   const isVisible = useIsScreenVisible();
   const pathData = useSharedValue("M0 0");
@@ -48,24 +49,19 @@ export const LiveTrace = memo(function LiveTrace({ kind, size, isBackdrop = fals
 
   useEffect(() => {
     if (!isVisible) return;
-    const samplePath = createSampler(synthEngine, size);
+    const samplePath = createSampler(synthEngine, { width, height });
     const timer = setInterval(() => pathData.set(samplePath()), FRAME_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isVisible, createSampler, synthEngine, size, pathData]);
+  }, [isVisible, createSampler, synthEngine, width, height, pathData]);
 
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <Svg width={size.width} height={size.height}>
-        <AnimatedPath
-          animatedProps={animatedProps}
-          fill="none"
-          stroke={isBackdrop ? COLORS.white : COLORS.accent}
-          strokeOpacity={isBackdrop ? BACKDROP_OPACITY : 1}
-          strokeWidth={barCount === null ? TRACE_WIDTH : getBarWidth(size, barCount)}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
-    </View>
+    <Canvas
+      {...size}
+      stroke={isBackdrop ? COLORS.white : COLORS.accent}
+      strokeOpacity={isBackdrop ? BACKDROP_OPACITY : 1}
+      strokeWidth={barCount === null ? TRACE_WIDTH : getBarWidth(size, barCount)}
+    >
+      <AnimatedPath animatedProps={animatedProps} />
+    </Canvas>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { getKnobPosition } from "@/domain/synth/knobPositions";
@@ -50,17 +50,21 @@ export function ThumbnailFrame({ color, children }: { color: string; children: R
   );
 }
 
-type PatchThumbnailProps = { patch: PatchParams; palette: Palette };
+export function PatchDrawing({ patch, color }: { patch: PatchParams; color: string }) {
+  return (
+    <LineArt
+      drawing={[createThumbnailCurve(patch)]}
+      strokeWidth={1.8}
+      color={color}
+      {...THUMBNAIL_DRAWING_SIZE}
+    />
+  );
+}
 
-export const PatchThumbnail = memo(function PatchThumbnail({ patch, palette }: PatchThumbnailProps) {
+export function PatchThumbnail({ patch, palette }: { patch: PatchParams; palette: Palette }) {
   return (
     <ThumbnailFrame color={palette.tint}>
-      <LineArt
-        drawing={[createThumbnailCurve(patch)]}
-        strokeWidth={1.8}
-        color={palette.base}
-        {...THUMBNAIL_DRAWING_SIZE}
-      />
+      <PatchDrawing patch={patch} color={palette.base} />
     </ThumbnailFrame>
   );
-});
+}

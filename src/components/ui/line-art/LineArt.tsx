@@ -1,7 +1,7 @@
-import { memo } from "react";
 import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import { Path } from "react-native-svg";
 
+import { Canvas } from "./Canvas";
 import { buildCurvePath, type Drawing } from "./drawing";
 
 type LineArtProps = {
@@ -15,7 +15,7 @@ type LineArtProps = {
   strokeWidth?: number;
 };
 
-export const LineArt = memo(function LineArt({
+export function LineArt({
   drawing,
   width,
   height,
@@ -29,14 +29,7 @@ export const LineArt = memo(function LineArt({
 
   return (
     <View aria-hidden style={{ width: "100%", aspectRatio: width / height }}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${width} ${height}`}
-        fill="none"
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      >
+      <Canvas width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
         {faintPaths.length > 0 && (
           <Path
             d={faintPaths.join("")}
@@ -46,7 +39,7 @@ export const LineArt = memo(function LineArt({
           />
         )}
         <Path d={mainPath} stroke={color} strokeWidth={strokeWidth} />
-      </Svg>
+      </Canvas>
     </View>
   );
-});
+}

@@ -5,7 +5,7 @@ import { createFreePlayEditor, selectIsEdited } from "../freePlayEditor";
 /** Returns an editor in which the FM knob has been set to each of `fmValues` in turn. */
 function buildEditor(fmValues = []) {
   const savedDrafts = [];
-  const output = { setPatch: jest.fn(), switchPatch: jest.fn() };
+  const output = { setPatch: jest.fn(), setControl: jest.fn(), switchPatch: jest.fn() };
   const editor = createFreePlayEditor(null, (draft) => savedDrafts.push(draft));
   const controls = editor.patchStore.getState();
   editor.connectOutput(output);

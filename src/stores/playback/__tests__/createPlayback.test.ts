@@ -257,3 +257,23 @@ describe("stopping", () => {
     expect(synthEngine).toMatchObject({ isOutputRunning: true, sequence: nextSequence });
   });
 });
+
+describe("setting one control", () => {
+  it("changes the sound that plays", async () => {
+    const { actions, synthEngine } = await buildRunningPlayback();
+
+    actions.setControl(SQUARE_PATCH, "osc1.wavetable");
+
+    expect(synthEngine.patch).toEqual(SQUARE_PATCH);
+  });
+
+  it("takes effect when the output starts later", async () => {
+    const { actions, synthEngine } = buildPlayback();
+    actions.setControl(SQUARE_PATCH, "osc1.wavetable");
+
+    actions.playSequence(SEQUENCE);
+    await advanceTime();
+
+    expect(synthEngine.patch).toEqual(SQUARE_PATCH);
+  });
+});
