@@ -50,7 +50,7 @@ export function RootNavigator() {
   const hasAccount = useSession().status === "account";
 
   return (
-    <NavigationContainer theme={NAVIGATION_THEME}>
+    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {stage === "welcome" && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
         {stage === "onboarding" && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}

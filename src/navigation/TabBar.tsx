@@ -9,6 +9,7 @@ import { Touchable } from "@/src/components/ui/Touchable";
 import { useDueReviewStepIds } from "@/src/hooks/useProgress";
 
 import type { TabParamList } from "./routes";
+import { useTabPreloading } from "./useTabPreloading";
 
 const TABS: Record<keyof TabParamList, { title: string; icon: IconName }> = {
   Path: { title: "Path", icon: "route" },
@@ -47,6 +48,7 @@ function CountBadge({ count }: { count: number }) {
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  useTabPreloading({ state, navigation });
   const dueReviewCount = useDueReviewStepIds().length;
   const colors = state.routes[state.index]?.name === "FreePlay" ? DARK_COLORS : LIGHT_COLORS;
 

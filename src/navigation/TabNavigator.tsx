@@ -7,6 +7,7 @@ import { FreePlayScreen } from "@/src/components/free-play/FreePlayScreen";
 import { PathScreen } from "@/src/components/path/PathScreen";
 import { PracticeScreen } from "@/src/components/practice/PracticeScreen";
 import { ProfileScreen } from "@/src/components/profile/ProfileScreen";
+import { Deferred } from "@/src/components/ui/Deferred";
 
 import type { TabParamList } from "./routes";
 import { TabBar } from "./TabBar";
@@ -17,13 +18,15 @@ function renderTabBar(props: BottomTabBarProps) {
   return <TabBar {...props} />;
 }
 
+type TabLayoutProps = { route: { name: string }; navigation: { isFocused(): boolean }; children: ReactNode };
+
 /** A sheet would interrupt a learner at the keyboard, so Free Play leaves new achievements for the next tab. */
-function renderTabLayout({ route, children }: { route: { name: string }; children: ReactNode }) {
+function renderTabLayout({ route, navigation, children }: TabLayoutProps) {
   return (
-    <>
+    <Deferred isUrgent={navigation.isFocused()}>
       {children}
       {route.name !== "FreePlay" && <AchievementCelebration />}
-    </>
+    </Deferred>
   );
 }
 

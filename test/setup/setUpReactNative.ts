@@ -3,6 +3,7 @@ import "react-native-gesture-handler/jestSetup";
 import { setUpTests } from "react-native-reanimated";
 
 import { createSeededRandom } from "@/domain/random";
+import { installIdleCallbacks } from "@/test/fakes/idleCallbacks";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/lib/module/mock"));
 jest.mock(
@@ -16,6 +17,7 @@ jest.mock("expo-haptics", () => ({
 }));
 
 setUpTests();
+installIdleCallbacks();
 
 // Each test sees the same shuffles and generated questions on every run. Set TEST_SEED to try others.
 beforeEach(() => {

@@ -1,0 +1,47 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { runIdleCallbacks } from "@/test/fakes/idleCallbacks";
+import { advanceTimers, openTab, renderApp } from "@/test/renderApp";
+
+const HIDDEN_TAB_COUNT = 4;
+
+async function renderIdleApp() {
+  const services = await renderApp("newGuest");
+  for (let tabIndex = 0; tabIndex < HIDDEN_TAB_COUNT; tabIndex++) {
+    act(runIdleCallbacks);
+    await advanceTimers();
+  }
+  return services;
+}
+
+it("mounts no other tab before the app is idle", async () => {
+  await renderApp("newGuest");
+
+  expect(screen.queryByText("Daily Patch", { includeHiddenElements: true })).toBeNull();
+});
+
+it("mounts the last tab once the app is idle", async () => {
+  await renderIdleApp();
+
+  expect(screen.getByText("Licenses and credits", { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it("hides a preloaded tab from screen readers", async () => {
+  await renderIdleApp();
+
+  expect(screen.queryByRole("switch", { name: "Riff" })).toBeNull();
+});
+
+it("starts no audio for a preloaded Free Play", async () => {
+  const { audioSession } = await renderIdleApp();
+
+  expect(audioSession.isActive).toBe(false);
+});
+
+it("opens a preloaded tab", async () => {
+  await renderIdleApp();
+
+  await openTab("Free Play");
+
+  expect(screen.getByRole("switch", { name: "Riff" })).toBeOnTheScreen();
+});
