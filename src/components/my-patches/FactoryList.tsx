@@ -22,39 +22,54 @@ function getSearchText({ name, category, description }: FactoryPreset): string {
   return `${name} ${CATEGORIES[category].title} ${description}`;
 }
 
-type FactoryListProps = { query: string; preview: Preview; onOpen: (sound: Sound) => void };
+type FactoryRowProps = {
+  preset: FactoryPreset;
+  preview: Preview;
+  isFirst: boolean;
+  isLast: boolean;
+  onOpen: (sound: Sound) => void;
+};
 
-export function FactoryList({ query, preview, onOpen }: FactoryListProps) {
+function FactoryRow({ preset, preview, isFirst, isLast, onOpen }: FactoryRowProps) {
+  return (
+    <SoundRow
+      soundId={preset.id}
+      name={preset.name}
+      getSound={() => preset}
+      subtitle={preset.description}
+      palette={CATEGORIES[preset.category].palette}
+      preview={preview}
+      isFirst={isFirst}
+      isLast={isLast}
+      trailing={
+        <IconButton
+          icon="arrow-right"
+          iconSize={15}
+          color={COLORS.secondaryText}
+          label={`Open ${preset.name} in Free Play`}
+          onPress={() => onOpen(preset)}
+        />
+      }
+    />
+  );
+}
+
+type FactoryListProps = Pick<FactoryRowProps, "preview" | "onOpen"> & { query: string };
+
+export function FactoryList({ query, ...rowProps }: FactoryListProps) {
   const matches = searchItems(getFactoryPresets(), query, getSearchText);
 
   function renderRow(preset: FactoryPreset, index: number) {
-    const { title, palette } = CATEGORIES[preset.category];
     const isFirst = matches[index - 1]?.category !== preset.category;
+    const isLast = matches[index + 1]?.category !== preset.category;
     return (
       <>
         {isFirst && (
           <Text variant="subheading" role="heading" className={index === 0 ? "py-2" : "pb-2 pt-5"}>
-            {title}
+            {CATEGORIES[preset.category].title}
           </Text>
         )}
-        <SoundRow
-          {...preset}
-          soundId={preset.id}
-          subtitle={preset.description}
-          palette={palette}
-          preview={preview}
-          isFirst={isFirst}
-          isLast={matches[index + 1]?.category !== preset.category}
-          trailing={
-            <IconButton
-              icon="arrow-right"
-              iconSize={15}
-              color={COLORS.secondaryText}
-              label={`Open ${preset.name} in Free Play`}
-              onPress={() => onOpen(preset)}
-            />
-          }
-        />
+        <FactoryRow preset={preset} isFirst={isFirst} isLast={isLast} {...rowProps} />
       </>
     );
   }

@@ -24,40 +24,60 @@ function getSearchText(preset: StoredPreset): string {
   return preset.origin === "checkpoint" ? `${preset.name} Checkpoint ${getActTag(preset)}` : preset.name;
 }
 
-type PresetListProps = {
-  presets: StoredPreset[];
-  query: string;
+type PresetRowProps = {
+  preset: StoredPreset;
   preview: Preview;
+  isFirst: boolean;
+  isLast: boolean;
   onOpenMenu: (preset: StoredPreset) => void;
 };
 
-export function PresetList({ presets, query, preview, onOpenMenu }: PresetListProps) {
+function PresetRow({ preset, preview, isFirst, isLast, onOpenMenu }: PresetRowProps) {
   const today = useToday();
+
+  return (
+    <SoundRow
+      soundId={preset.id}
+      name={preset.name}
+      getSound={() => getPresetSound(preset)}
+      subtitle={preset.origin === "checkpoint" ? "Checkpoint" : formatEditDate(preset.updatedAt, today)}
+      tag={getActTag(preset)}
+      palette={getPresetPalette(preset)}
+      preview={preview}
+      isFirst={isFirst}
+      isLast={isLast}
+      trailing={
+        <IconButton
+          icon="ellipsis"
+          iconSize={17}
+          color={COLORS.secondaryText}
+          label={`Options for ${preset.name}`}
+          onPress={() => onOpenMenu(preset)}
+        />
+      }
+    />
+  );
+}
+
+type PresetListProps = Pick<PresetRowProps, "preview" | "onOpenMenu"> & {
+  presets: StoredPreset[];
+  query: string;
+};
+
+export function PresetList({ presets, query, ...rowProps }: PresetListProps) {
   const matches = searchItems(presets, query, getSearchText);
 
-  function renderRow(preset: StoredPreset, index: number) {
-    return (
-      <SoundRow
-        {...getPresetSound(preset)}
-        soundId={preset.id}
-        subtitle={preset.origin === "checkpoint" ? "Checkpoint" : formatEditDate(preset.updatedAt, today)}
-        tag={getActTag(preset)}
-        palette={getPresetPalette(preset)}
-        preview={preview}
-        isFirst={index === 0}
-        isLast={index === matches.length - 1}
-        trailing={
-          <IconButton
-            icon="ellipsis"
-            iconSize={17}
-            color={COLORS.secondaryText}
-            label={`Options for ${preset.name}`}
-            onPress={() => onOpenMenu(preset)}
-          />
-        }
-      />
-    );
-  }
-
-  return <SoundList items={matches} renderRow={renderRow} />;
+  return (
+    <SoundList
+      items={matches}
+      renderRow={(preset, index) => (
+        <PresetRow
+          preset={preset}
+          isFirst={index === 0}
+          isLast={index === matches.length - 1}
+          {...rowProps}
+        />
+      )}
+    />
+  );
 }
