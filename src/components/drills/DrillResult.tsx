@@ -41,7 +41,7 @@ function describeEstimate({
     return correctCount >= MIN_PROMISING_CORRECT_COUNT
       ? {
           headline: "Closing in on your limit",
-          detail: "These answers carry over. Another round usually finds it.",
+          detail: "These answers carry over. It takes a few rounds to be sure.",
         }
       : {
           headline: "No measurement yet",

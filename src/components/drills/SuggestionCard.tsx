@@ -9,7 +9,7 @@ import type { DrillSkill } from "@/src/data/drills/skillTypes";
 
 const REASON_TEXTS: Record<SuggestionReason, string> = {
   untried: "You haven't tried this one yet.",
-  unmeasured: "It needs another round to be measured.",
+  unmeasured: "It needs more rounds to be measured.",
   stale: "It's been over a week since your last round.",
   weakest: "It's where you have the most room to grow.",
 };

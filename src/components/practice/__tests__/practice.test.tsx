@@ -122,7 +122,13 @@ describe("ear drills", () => {
   });
 
   it("keep a threshold that was saved on a second attempt, after a relaunch", async () => {
-    const services = await openWaveformDrill({});
+    const perfectRound = buildDrillRound({
+      skillId: "waveform",
+      nextDifficulty: 1,
+      trialHistory: Array(10).fill([0.015, 1]).flat(),
+      completedAt: "2026-12-01T12:00:00.000Z",
+    });
+    const services = await openWaveformDrill({ drillRounds: [perfectRound] });
     services.database.failWrites();
     await answerQuestions(services, "yyyyyyyyyy");
     services.database.failingSql = null;
