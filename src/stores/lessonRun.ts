@@ -44,9 +44,10 @@ export function createLessonRun(
     const { visit, position } = lessonState;
     store.setState({ lessonState });
 
+    // After the last step, `saveCompletion` stores the position.
     if (visit?.isMissed && !previousState.visit?.isMissed) {
       void actions.missQuestion({ lessonId, stepId: visit.step.id, position });
-    } else if (position !== previousState.position) {
+    } else if (visit && position !== previousState.position) {
       void actions.saveLessonPosition(lessonId, position);
     }
     void saveCompletion();
