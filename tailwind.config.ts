@@ -8,6 +8,9 @@ export default {
   presets: [require("nativewind/preset")],
   // The app has one appearance. With the default, "media", NativeWind throws when Expo sets that appearance.
   darkMode: "class",
+  // In the preview, these two would add a reset and 50 variables to the style of every element. A phone has neither.
+  corePlugins: { preflight: false },
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: { ...COLORS, transparent: "transparent" },
     extend: {

@@ -1,9 +1,16 @@
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
+import { Platform } from "react-native";
+import { enableScreens } from "react-native-screens";
 
 import { createDevServices } from "./createDevServices";
 import { DevApp } from "./DevApp";
 import { createDevControls } from "./devControls";
+import { enablePressOnLift } from "./pressOnLift";
+
+// A phone detaches the tabs that are not shown. Without this, a browser paints them behind the selected one.
+enableScreens();
+if (Platform.OS === "web") enablePressOnLift();
 
 const controls = createDevControls(createDevServices());
 
