@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ACHIEVEMENTS, type AchievementCode } from "@/domain/achievements/definitions";
 import { clamp } from "@/domain/math";
@@ -10,7 +11,7 @@ import { Button } from "@/src/components/ui/Button";
 import { Entrance } from "@/src/components/ui/Entrance";
 import type { Drawing } from "@/src/components/ui/line-art/drawing";
 import { Screen } from "@/src/components/ui/Screen";
-import { MOTION_MS, type Palette } from "@/src/components/ui/tokens";
+import { MAX_FONT_SCALE, MOTION_MS, type Palette } from "@/src/components/ui/tokens";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import type { Reward } from "@/src/stores/progress/rewards";
 
@@ -18,7 +19,7 @@ import { Medallion } from "./Medallion";
 import { RewardCard } from "./RewardCard";
 
 /** Estimated heights, from which the medallion takes the space that is left. */
-const TEXT_AND_BUTTONS_HEIGHT = 360;
+const TEXT_AND_BUTTONS_HEIGHT = 320;
 const CARD_HEIGHT = 100;
 
 type CompletionAction = { label: string; onPress: () => void };
@@ -54,12 +55,15 @@ export function CompletionView({
   secondaryAction,
   children,
 }: CompletionViewProps) {
-  const { height: windowHeight } = useWindowDimensions();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const achievementCodes = useCelebratedCodes();
   useAnnouncement([`${title}.`, message, ...describeGains(reward, achievementCodes)].join(" "));
 
   const cardCount = (reward?.earnedXp ? 1 : 0) + Children.toArray(children).length + achievementCodes.length;
-  const freeHeight = windowHeight - TEXT_AND_BUTTONS_HEIGHT - cardCount * CARD_HEIGHT;
+  const usedHeight =
+    (TEXT_AND_BUTTONS_HEIGHT + cardCount * CARD_HEIGHT) * Math.min(fontScale, MAX_FONT_SCALE);
+  const freeHeight = windowHeight - insets.top - insets.bottom - usedHeight;
 
   const footer = (
     <>

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import type { AccessState } from "@/domain/access/courseAccess";
+import { useMaxLabelScale } from "@/src/components/synth/useMaxLabelScale";
 import type { IconName } from "@/src/components/ui/Icon";
 import { IconCircle } from "@/src/components/ui/IconCircle";
 import type { Drawing } from "@/src/components/ui/line-art/drawing";
@@ -47,6 +48,7 @@ export function Tile({
   onPress,
 }: TileProps) {
   const { base, tint, shade } = usePalette();
+  const maxLabelScale = useMaxLabelScale();
   const colors = isDark
     ? { fill: shade, line: COLORS.accent, title: COLORS.white, detail: tint }
     : { fill: tint, line: base, title: COLORS.text, detail: shade };
@@ -66,7 +68,7 @@ export function Tile({
       <Text variant="overline" color={colors.line}>
         {overline}
       </Text>
-      <Text variant="subheading" color={colors.title} className="grow">
+      <Text variant="subheading" color={colors.title} maxFontSizeMultiplier={maxLabelScale} className="grow">
         {title}
       </Text>
       <View className="mt-1 min-h-7 flex-row items-center justify-between gap-2">

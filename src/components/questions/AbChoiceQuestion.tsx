@@ -70,7 +70,11 @@ export function AbChoiceQuestion({
       {...layoutProps}
     >
       <View className="grow justify-center">
-        <View role="radiogroup" aria-label="Sounds" className="max-h-[340px] grow flex-row gap-3">
+        <View
+          role="radiogroup"
+          aria-label="Sounds"
+          className="max-h-[340px] grow flex-row gap-3 sm:max-h-[560px]"
+        >
           {LETTERS.map((letter) => (
             <LetterCard
               key={letter}

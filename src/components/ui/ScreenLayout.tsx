@@ -39,19 +39,22 @@ export function ScreenLayout({
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  // Without a footer, the content scrolls behind the home indicator.
+  const scrollInset = contentMode === "scroll" && !footer ? bottomInset : 0;
+  const fixedInset = bottomInset - scrollInset;
 
   return (
     <PaletteContext value={palette}>
       <KeyboardAvoidingView
         behavior="padding"
         // The keyboard covers the bottom inset.
-        keyboardVerticalOffset={-bottomInset}
+        keyboardVerticalOffset={-fixedInset}
         style={{ flex: 1, backgroundColor: isFullBleed ? palette.base : COLORS.background }}
       >
         <View
           className="flex-1"
           style={{
-            paddingBottom: bottomInset,
+            paddingBottom: fixedInset,
             paddingLeft: insets.left,
             paddingRight: insets.right,
           }}
@@ -61,7 +64,10 @@ export function ScreenLayout({
           </View>
           {contentMode === "scroll" && (
             <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
-              <View className={`${CONTENT_COLUMN_CLASSES} grow gap-4 pb-4 ${header ? "" : "pt-4"}`}>
+              <View
+                className={`${CONTENT_COLUMN_CLASSES} grow gap-4 pb-4 ${header ? "" : "pt-4"}`}
+                style={{ marginBottom: scrollInset }}
+              >
                 {children}
               </View>
             </ScrollView>

@@ -8,7 +8,7 @@ type SectionHeaderProps = { title: string; detail?: string; subtitle?: string };
 export function SectionHeader({ title, detail, subtitle }: SectionHeaderProps) {
   return (
     <View>
-      <View className="flex-row items-baseline justify-between gap-3">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="heading" role="heading" className="shrink">
           {title}
         </Text>

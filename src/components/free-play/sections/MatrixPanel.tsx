@@ -7,6 +7,7 @@ import { removeRoute } from "@/domain/synth/modulation";
 import { MAX_MATRIX_SLOTS, type RouteId } from "@/domain/synth/patchParams";
 import { DESTINATIONS, getRouteId, ROUTES } from "@/domain/synth/routes";
 import { useFreePlayEditor } from "@/src/hooks/useFreePlayEditor";
+import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 
 import { Knob } from "../../synth/knob/Knob";
 import { StorePlotArea } from "../../synth/plots/Plot";
@@ -38,17 +39,21 @@ function getSummary(routeCount: number): string {
 }
 
 function NoRoutes() {
+  const isCompactScreen = useIsCompactScreen();
+
   return (
     <View className="grow items-center justify-center gap-1 py-2">
-      <View className="mb-2 w-1/2 max-w-64">
-        <LineArt
-          drawing={DRAWINGS.matrix}
-          width={170}
-          height={72}
-          color={COLORS.accent}
-          faintColor={COLORS.white}
-        />
-      </View>
+      {!isCompactScreen && (
+        <View className="mb-2 w-1/2 max-w-64">
+          <LineArt
+            drawing={DRAWINGS.matrix}
+            width={170}
+            height={72}
+            color={COLORS.accent}
+            faintColor={COLORS.white}
+          />
+        </View>
+      )}
       <Text variant="heading" role="heading" color={COLORS.white}>
         No routes yet
       </Text>
