@@ -7,6 +7,9 @@ const repositoryRoot = path.resolve(__dirname, "..");
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 config.resolver.assetExts.push("wasm");
 
 module.exports = withNativeWind(config, {
