@@ -21,7 +21,7 @@ export function HiddenSoundCard({ isPlaying, onPress }: HiddenSoundCardProps) {
 
   return (
     <Touchable
-      label="Play the mystery sound"
+      label={isPlaying ? "Pause the mystery sound" : "Play the mystery sound"}
       onPress={() => onPress()}
       onLayout={updateSize}
       className={`flex-1 items-center justify-center gap-3 rounded-card p-2 ${isShort ? "flex-row" : ""}`}

@@ -14,6 +14,7 @@ import { useSoundSwitch } from "@/src/components/player/useSoundSwitch";
 import { useStepPlayback } from "@/src/components/player/useStepPlayback";
 import { Plot } from "@/src/components/synth/plots/Plot";
 import { Button } from "@/src/components/ui/Button";
+import { usePlayback } from "@/src/hooks/usePlayback";
 
 import { ChoiceLayout } from "./ChoiceLayout";
 import { HiddenSoundCard } from "./HiddenSoundCard";
@@ -56,6 +57,7 @@ export function IdentifyQuestion({
   const [isAnswered, setIsAnswered] = useState(false);
   const submitAnswer = useSubmitAnswer(onAnswer);
   const correctOption = getCorrectOption(step);
+  const { stopSequence } = usePlayback();
   const stepPlayback = useStepPlayback(step);
   const sounds = useSoundSwitch<Pick<IdentifyOption, "patch">>(stepPlayback, {
     initialSound: reference ?? correctOption,
@@ -123,7 +125,10 @@ export function IdentifyQuestion({
             patch={sounds.selectedSound.patch}
           />
         ) : (
-          <HiddenSoundCard isPlaying={sounds.isPlaying} onPress={stepPlayback.playSound} />
+          <HiddenSoundCard
+            isPlaying={sounds.isPlaying}
+            onPress={sounds.isPlaying ? stopSequence : stepPlayback.playSound}
+          />
         )}
       </PlotSlot>
       <View className="grow justify-center">

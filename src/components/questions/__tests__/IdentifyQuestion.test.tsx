@@ -58,3 +58,11 @@ it("plays a reference first, and cannot be answered on the reference alone", asy
   expect(synthEngine.patch).toBe(INIT_PATCH);
   expect(screen.getByRole("button", { name: "Listen first" })).toBeDisabled();
 });
+
+it("pauses the hidden sound when its card is tapped", async () => {
+  const { synthEngine } = await renderLesson([STEP]);
+
+  await pressByRole("button", "Pause the mystery sound");
+
+  expect(synthEngine.sequence).toBeNull();
+});
