@@ -1,15 +1,17 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useStore } from "zustand";
 
 import { MINUTE_MS, type LocalDate } from "@/domain/time";
 
 import { useStores } from "./useStores";
 
-/** Returns the current time, and renders again every `refreshIntervalMs`, which must be at least a second. */
+/** Returns the current time. A focused screen renders again every `refreshIntervalMs`, which must be at least a second. */
 export function useNowMs(refreshIntervalMs = MINUTE_MS): number {
   // React Compiler would keep the first result of `getState`.
   "use no memo";
   const { time } = useStores();
-  useStore(time, ({ nowMs }) => Math.floor(nowMs / refreshIntervalMs));
+  const isFocused = useIsFocused();
+  useStore(time, ({ nowMs }) => isFocused && Math.floor(nowMs / refreshIntervalMs));
   return time.getState().nowMs;
 }
 

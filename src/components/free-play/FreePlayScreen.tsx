@@ -1,4 +1,5 @@
-import { useEffect } from "react";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useEffect } from "react";
 import { View } from "react-native";
 
 import { useFreePlayEditor } from "@/src/hooks/useFreePlayEditor";
@@ -11,6 +12,18 @@ import { Screen } from "../ui/Screen";
 import { DARK_PALETTE } from "../ui/tokens";
 import { SectionNavigator } from "./sections/SectionNavigator";
 import { useFreePlayLayout } from "./useFreePlayLayout";
+
+/** Mounts My Patches in idle time, so that opening it only has to show it. */
+function useMyPatchesPreloading() {
+  const navigation = useNavigation();
+
+  useFocusEffect(
+    useCallback(() => {
+      const callbackId = requestIdleCallback(() => navigation.preload("MyPatches"));
+      return () => cancelIdleCallback(callbackId);
+    }, [navigation]),
+  );
+}
 
 function Instrument() {
   const { gap, contentWidth } = useFreePlayLayout();
@@ -32,6 +45,8 @@ function Instrument() {
 }
 
 export function FreePlayScreen() {
+  useMyPatchesPreloading();
+
   return (
     <PlaybackProvider>
       <Screen palette={DARK_PALETTE} isFullBleed contentMode="bare">

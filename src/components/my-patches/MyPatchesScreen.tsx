@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { ActivityIndicator, ScrollView, View } from "react-native";
 
@@ -19,6 +19,7 @@ import { PlaybackNotice } from "../playback/PlaybackNotice";
 import { PlaybackProvider } from "../playback/PlaybackProvider";
 import { Segments } from "../synth/Segments";
 import { Button } from "../ui/Button";
+import { Deferred } from "../ui/Deferred";
 import { EmptyState } from "../ui/EmptyState";
 import { DRAWINGS } from "../ui/line-art/drawings";
 import { NavigationBar } from "../ui/NavigationBar";
@@ -146,8 +147,10 @@ function PatchLibrary() {
 
 export function MyPatchesScreen() {
   return (
-    <PlaybackProvider>
-      <PatchLibrary />
-    </PlaybackProvider>
+    <Deferred isUrgent={useIsFocused()}>
+      <PlaybackProvider>
+        <PatchLibrary />
+      </PlaybackProvider>
+    </Deferred>
   );
 }

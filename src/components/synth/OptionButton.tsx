@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { playHaptic } from "../ui/haptics";
@@ -15,7 +14,7 @@ type OptionButtonProps = {
   accessibilityHint?: string;
   /** Must be idempotent: one tap can call it twice. */
   onSelect: () => void;
-  /** Sizes the option in its row. */
+  /** Sizes the option in its row, and lays out its children. */
   className: string;
   children: ReactNode;
 };
@@ -48,20 +47,18 @@ export function OptionButton({
 
   return (
     <GestureDetector gesture={tapGesture} touchAction="manipulation">
-      <View collapsable={false} className={className}>
-        <Touchable
-          label={label}
-          role={role}
-          aria-checked={role === "radio" ? isSelected : undefined}
-          aria-selected={role === "tab" ? isSelected : undefined}
-          accessibilityHint={accessibilityHint}
-          disabled={isDisabled}
-          onPress={selectOption}
-          className="min-h-11 grow items-center justify-center"
-        >
-          {children}
-        </Touchable>
-      </View>
+      <Touchable
+        label={label}
+        role={role}
+        aria-checked={role === "radio" ? isSelected : undefined}
+        aria-selected={role === "tab" ? isSelected : undefined}
+        accessibilityHint={accessibilityHint}
+        disabled={isDisabled}
+        onPress={selectOption}
+        className={`min-h-11 items-center justify-center ${className}`}
+      >
+        {children}
+      </Touchable>
     </GestureDetector>
   );
 }

@@ -64,23 +64,21 @@ export function Segments<Value extends string>({
             role={role}
             isSelected={isSelected}
             onSelect={() => onChange(option.value)}
-            className={options.length > 3 ? "min-w-11 shrink grow" : "flex-1"}
+            className={`flex-row gap-1.5 px-2 ${options.length > 3 ? "min-w-11 shrink grow" : "flex-1"}`}
             {...optionProps}
           >
             {isSelected && <SelectionPill />}
-            <View className="flex-row items-center gap-1.5 px-2">
-              {option.icon && <Icon name={option.icon} size={14} color={contentColor} />}
-              <Text
-                variant="bodyBold"
-                color={contentColor}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={maxLabelScale}
-                className="shrink"
-              >
-                {option.label}
-              </Text>
-            </View>
+            {option.icon && <Icon name={option.icon} size={14} color={contentColor} />}
+            <Text
+              variant="bodyBold"
+              color={contentColor}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={maxLabelScale}
+              className="shrink"
+            >
+              {option.label}
+            </Text>
             {option.hasDot && (
               <View
                 className="absolute right-2 top-2 h-1.5 w-1.5 rounded-full"

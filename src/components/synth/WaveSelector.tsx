@@ -47,32 +47,29 @@ export function WaveSelector({ label, options, value, onChange, layout, ...optio
         role="radio"
         isSelected={isSelected}
         onSelect={() => onChange(option.value)}
-        className={isWrapped ? "w-1/4" : "min-w-11 flex-1"}
+        className={`gap-0.5 ${padding} ${isWrapped ? "w-1/4" : "min-w-11 flex-1"}`}
         {...optionProps}
       >
         {isSelected && <SelectionPill />}
-        <View className={`items-center gap-0.5 ${padding}`}>
-          <View style={{ width: glyphWidth }}>
-            <LineArt
-              drawing={option.glyph}
-              width={glyphWidth}
-              height={glyphHeight}
-              color={color}
-              strokeWidth={1.7}
-            />
-          </View>
-          {!isStrip && (
-            <Text
-              variant="smallBold"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={maxLabelScale}
-            >
-              {option.label}
-            </Text>
-          )}
-        </View>
+        <LineArt
+          drawing={option.glyph}
+          width={glyphWidth}
+          height={glyphHeight}
+          color={color}
+          strokeWidth={1.7}
+          isFixedSize
+        />
+        {!isStrip && (
+          <Text
+            variant="smallBold"
+            color={color}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={maxLabelScale}
+          >
+            {option.label}
+          </Text>
+        )}
       </OptionButton>
     );
   });

@@ -13,6 +13,8 @@ type LineArtProps = {
   /** The color of the faint curves. Defaults to `color`. */
   faintColor?: string;
   strokeWidth?: number;
+  /** Keeps the art at `width` and `height`, whatever the size of its parent. */
+  isFixedSize?: boolean;
 };
 
 export function LineArt({
@@ -22,13 +24,14 @@ export function LineArt({
   color,
   faintColor = color,
   strokeWidth = 3,
+  isFixedSize = false,
 }: LineArtProps) {
   const [mainPath, ...faintPaths] = drawing.map((curve) =>
     buildCurvePath(curve, { width, height, inset: strokeWidth }),
   );
 
   return (
-    <View aria-hidden style={{ width: "100%", aspectRatio: width / height }}>
+    <View aria-hidden style={{ width: isFixedSize ? width : "100%", aspectRatio: width / height }}>
       <Canvas width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
         {faintPaths.length > 0 && (
           <Path
