@@ -1,24 +1,30 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { Circle } from "react-native-svg";
 
 import { useLayoutSize } from "@/src/hooks/useLayoutSize";
 import type { PatchStore } from "@/src/stores/patchStore";
 
-import {
-  createEnvelopeDrag,
-  getHandles,
-  GRAPH_INSET,
-  type EnvelopeId,
-  type TimedStage,
-} from "./envelopeDrag";
+import { createEnvelopeDrag, getHandles, GRAPH_INSET, type TimedStage } from "./envelopeDrag";
+import { PatchPath } from "../../synth/PatchPath";
 import { EnvelopeGraph } from "../../synth/plots/EnvelopeGraph";
-import { PatchSubscriber } from "../../synth/plots/Plot";
+import type { EnvelopeId } from "../../synth/plots/envelopeLayout";
 import { usePatchDrag, type DragHandlers } from "../../synth/usePatchDrag";
 import { COLORS } from "../../ui/tokens";
 
 const HANDLE_RADIUS = 6.5;
+const HANDLE_STROKE = { stroke: COLORS.white, strokeWidth: 3 };
+
+/** Draws each handle as two half circles. */
+function buildHandlesPath(handles: { x: number; y: number }[]): string {
+  const arc = `A${HANDLE_RADIUS} ${HANDLE_RADIUS} 0 0 1`;
+  return handles
+    .map(
+      ({ x, y }) =>
+        `M${x} ${y - HANDLE_RADIUS}${arc} ${x} ${y + HANDLE_RADIUS}${arc} ${x} ${y - HANDLE_RADIUS}`,
+    )
+    .join("");
+}
 
 /** An envelope whose three corners can be dragged. Screen readers set the same values with the knobs below it. */
 export function EnvelopeEditor({ store, envelopeId }: { store: PatchStore; envelopeId: EnvelopeId }) {
@@ -48,23 +54,26 @@ export function EnvelopeEditor({ store, envelopeId }: { store: PatchStore; envel
       >
         {size.height > 0 && (
           <View style={StyleSheet.absoluteFill}>
-            <PatchSubscriber store={store}>
-              {(patch) => (
-                <EnvelopeGraph envelope={patch[envelopeId]} size={size} inset={GRAPH_INSET}>
-                  {getHandles(patch[envelopeId], size).map(({ stage, x, y }) => (
-                    <Circle
-                      key={stage}
-                      cx={x}
-                      cy={y}
-                      r={HANDLE_RADIUS}
-                      fill={stage === draggedStage ? COLORS.accent : COLORS.darkPanel}
-                      stroke={COLORS.white}
-                      strokeWidth={3}
-                    />
-                  ))}
-                </EnvelopeGraph>
+            <EnvelopeGraph store={store} envelopeId={envelopeId} size={size} inset={GRAPH_INSET}>
+              <PatchPath
+                store={store}
+                buildPath={(patch) => buildHandlesPath(getHandles(patch[envelopeId], size))}
+                fill={COLORS.darkPanel}
+                {...HANDLE_STROKE}
+              />
+              {draggedStage && (
+                <PatchPath
+                  store={store}
+                  buildPath={(patch) =>
+                    buildHandlesPath(
+                      getHandles(patch[envelopeId], size).filter(({ stage }) => stage === draggedStage),
+                    )
+                  }
+                  fill={COLORS.accent}
+                  {...HANDLE_STROKE}
+                />
               )}
-            </PatchSubscriber>
+            </EnvelopeGraph>
           </View>
         )}
       </View>

@@ -11,13 +11,12 @@ import type { PagePlotKind } from "./sectionPages";
 import { WavetableStack } from "./WavetableStack";
 import { drawEffect } from "../../synth/plots/effectDrawings";
 import { LiveTrace, type TraceKind } from "../../synth/plots/LiveTrace";
+import { PatchCurves } from "../../synth/plots/PatchCurves";
 import { drawPlotKind } from "../../synth/plots/patchDrawings";
-import { PatchSubscriber, StorePlotArea } from "../../synth/plots/Plot";
+import { StorePlotArea } from "../../synth/plots/Plot";
 import { PlotArea } from "../../synth/plots/PlotArea";
 import { PLOT_LABELS } from "../../synth/plots/PlotContent";
 import type { Drawing } from "../../ui/line-art/drawing";
-import { LineArt } from "../../ui/line-art/LineArt";
-import { COLORS } from "../../ui/tokens";
 
 /** From this height on, a strip below the drawing shows the engine's output. */
 const MIN_HEIGHT_WITH_TRACE = 100;
@@ -61,9 +60,7 @@ export function PagePlot({ store, kind }: { store: PatchStore; kind: PagePlotKin
 
   const renderCurves = (label: string, traceKind: TraceKind, drawPatch: (patch: PatchParams) => Drawing) =>
     renderWithTrace(label, traceKind, (size) => (
-      <PatchSubscriber store={store}>
-        {(patch) => <LineArt drawing={drawPatch(patch)} color={COLORS.accent} strokeWidth={2.5} {...size} />}
-      </PatchSubscriber>
+      <PatchCurves store={store} drawPatch={drawPatch} strokeWidth={2.5} size={size} />
     ));
 
   switch (kind) {

@@ -7,6 +7,7 @@ import type { Size } from "@/src/hooks/useLayoutSize";
 import type { PatchStore } from "@/src/stores/patchStore";
 
 import { ValueText } from "../../synth/ControlLabel";
+import { PatchPath } from "../../synth/PatchPath";
 import { createWavetableCurve } from "../../synth/plots/signalCurves";
 import { Canvas } from "../../ui/line-art/Canvas";
 import { buildCurvePath } from "../../ui/line-art/drawing";
@@ -17,32 +18,17 @@ const FAINT_FRAME_POSITIONS = [0, 0.125, 0.25, 0.375, 0.5, 0.625, 0.75, 0.875, 1
 const DEPTH = { x: 0.42, y: 0.34 };
 const STROKE_WIDTH = 2.5;
 
-type FrameProps = { wavetable: Wavetable; position: number; size: Size; isFaint?: boolean };
-
-function Frame({ wavetable, position, size, isFaint = false }: FrameProps) {
-  const frame = {
-    width: (1 - DEPTH.x) * size.width,
-    height: (1 - DEPTH.y) * size.height,
+function buildFramePath(wave: { wavetable: Wavetable; position: number }, { width, height }: Size): string {
+  return buildCurvePath(createWavetableCurve(wave, 1), {
+    left: wave.position * DEPTH.x * width,
+    top: (1 - wave.position) * DEPTH.y * height,
+    width: (1 - DEPTH.x) * width,
+    height: (1 - DEPTH.y) * height,
     inset: STROKE_WIDTH,
-  };
-
-  return (
-    <Path
-      d={buildCurvePath(createWavetableCurve({ wavetable, position }, 1), frame)}
-      transform={`translate(${position * DEPTH.x * size.width} ${(1 - position) * DEPTH.y * size.height})`}
-      stroke={isFaint ? COLORS.white : COLORS.accent}
-      strokeOpacity={isFaint ? 0.2 : 1}
-      strokeWidth={isFaint ? 1.25 : STROKE_WIDTH}
-    />
-  );
+  });
 }
 
 type WavetableStackProps = { store: PatchStore; oscillator: "osc1" | "osc2"; size: Size };
-
-function CurrentFrame({ store, oscillator, size }: WavetableStackProps) {
-  const { wavetable, position } = useStore(store, ({ patch }) => patch[oscillator]);
-  return <Frame wavetable={wavetable} position={position} size={size} />;
-}
 
 /** Draws the wavetable's frames one behind another, with the frame at the oscillator's position in front. */
 export function WavetableStack({ store, oscillator, size }: WavetableStackProps) {
@@ -51,10 +37,21 @@ export function WavetableStack({ store, oscillator, size }: WavetableStackProps)
   return (
     <View style={size}>
       <Canvas {...size}>
-        {FAINT_FRAME_POSITIONS.map((framePosition) => (
-          <Frame key={framePosition} wavetable={wavetable} position={framePosition} size={size} isFaint />
+        {FAINT_FRAME_POSITIONS.map((position) => (
+          <Path
+            key={position}
+            d={buildFramePath({ wavetable, position }, size)}
+            stroke={COLORS.white}
+            strokeOpacity={0.2}
+            strokeWidth={1.25}
+          />
         ))}
-        <CurrentFrame store={store} oscillator={oscillator} size={size} />
+        <PatchPath
+          store={store}
+          buildPath={(patch) => buildFramePath(patch[oscillator], size)}
+          stroke={COLORS.accent}
+          strokeWidth={STROKE_WIDTH}
+        />
       </Canvas>
       <View className="absolute -bottom-1 right-0">
         <ValueText

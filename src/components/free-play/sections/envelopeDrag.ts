@@ -3,12 +3,11 @@ import type { ControlId, Envelope } from "@/domain/synth/patchParams";
 import type { Size } from "@/src/hooks/useLayoutSize";
 import type { PatchStore } from "@/src/stores/patchStore";
 
-import { getEnvelopePoints, STAGE_WIDTH_RANGE } from "../../synth/plots/envelopeLayout";
+import { getEnvelopePoints, type EnvelopeId, STAGE_WIDTH_RANGE } from "../../synth/plots/envelopeLayout";
 
 /** Leaves room for a handle at each edge of the graph. */
 export const GRAPH_INSET = 9;
 
-export type EnvelopeId = "ampEnv" | "filtEnv";
 export type TimedStage = "a" | "d" | "r";
 
 /** `x` and `y` are in points. */

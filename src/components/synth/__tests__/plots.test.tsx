@@ -142,7 +142,7 @@ describe("a live plot", () => {
   });
 });
 
-it("renders only the dragged knob and the plot during a drag", async () => {
+it("renders only the dragged knob during a drag", async () => {
   const renderedIds = new Set();
   const wrapInProfiler = (id, element) => (
     <Profiler key={id} id={id} onRender={() => renderedIds.add(id)}>
@@ -161,5 +161,5 @@ it("renders only the dragged knob and the plot during a drag", async () => {
 
   await drag.moveBy({ y: 50 });
 
-  expect([...renderedIds].sort()).toEqual(["filter.cutoffHz", "plot"]);
+  expect([...renderedIds].sort()).toEqual(["filter.cutoffHz"]);
 });

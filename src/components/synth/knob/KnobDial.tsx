@@ -1,15 +1,16 @@
 import { Circle, Path } from "react-native-svg";
 import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
 
 import { getKnobOrigin, getKnobPosition } from "@/domain/synth/knobPositions";
 import { getModulationRange, type ValueRange } from "@/domain/synth/modulation";
 import type { ControlId, PatchParams } from "@/domain/synth/patchParams";
 
 import { Canvas } from "../../ui/line-art/Canvas";
+import { EMPTY_PATH } from "../../ui/line-art/SharedPath";
 import { usePalette } from "../../ui/palette";
 import { COLORS } from "../../ui/tokens";
 import type { ControlProps } from "../controlProps";
+import { PatchPath } from "../PatchPath";
 
 // The dial is drawn in a 100 by 100 box, centered on the origin.
 const SWEEP_RADIANS = 1.5 * Math.PI;
@@ -24,83 +25,85 @@ function formatPoint(position: number, radius: number): string {
   return `${(radius * Math.sin(angle)).toFixed(2)} ${(-radius * Math.cos(angle)).toFixed(2)}`;
 }
 
-type ArcProps = { from: number; to: number; radius: number; width: number; color: string; opacity?: number };
-
-function Arc({ from, to, radius, width, color, opacity }: ArcProps) {
+function buildArcPath(from: number, to: number, radius: number): string {
   const start = Math.min(from, to);
   // An arc of zero length is not drawn, so the shortest one is a dot.
   const end = Math.max(from, to, start + 0.001);
   const largeArcFlag = Number((end - start) * SWEEP_RADIANS > Math.PI);
+  return `M${formatPoint(start, radius)}A${radius} ${radius} 0 ${largeArcFlag} 1 ${formatPoint(end, radius)}`;
+}
 
-  return (
-    <Path
-      d={`M${formatPoint(start, radius)}A${radius} ${radius} 0 ${largeArcFlag} 1 ${formatPoint(end, radius)}`}
-      stroke={color}
-      strokeOpacity={opacity}
-      strokeWidth={width}
-    />
+function buildRangePath(
+  patch: PatchParams,
+  controlId: ControlId,
+  range: ValueRange | undefined,
+  radius: number,
+): string {
+  if (!range) return EMPTY_PATH;
+  return buildArcPath(
+    getKnobPosition(patch, controlId, range.minValue),
+    getKnobPosition(patch, controlId, range.maxValue),
+    radius,
   );
 }
 
-/** Each is a knob position in [0, 1]. */
-function getDialPositions(patch: PatchParams, controlId: ControlId, hint?: ValueRange) {
-  const modulation = getModulationRange(patch, controlId);
-  return {
-    position: getKnobPosition(patch, controlId),
-    modulationStart: modulation && getKnobPosition(patch, controlId, modulation.minValue),
-    modulationEnd: modulation && getKnobPosition(patch, controlId, modulation.maxValue),
-    hintStart: hint && getKnobPosition(patch, controlId, hint.minValue),
-    hintEnd: hint && getKnobPosition(patch, controlId, hint.maxValue),
-  };
+function buildPointerPath(position: number): string {
+  return `M${formatPoint(position, 12)}L${formatPoint(position, CAP_RADIUS - 6)}`;
 }
 
 type DialProps = Pick<ControlProps, "store" | "controlId" | "hint">;
 
-/** The arcs and the pointer, which are all that renders on each frame of a drag. */
-function DialMarks({ store, controlId, hint, trackWidth }: DialProps & { trackWidth: number }) {
+function HintArc({ store, controlId, hint }: DialProps) {
   const palette = usePalette();
-  const origin = getKnobOrigin(controlId);
-  const { position, modulationStart, modulationEnd, hintStart, hintEnd } = useStore(
-    store,
-    useShallow(({ patch }) => getDialPositions(patch, controlId, hint)),
-  );
+  const pathData = useStore(store, ({ patch }) => buildRangePath(patch, controlId, hint, TRACK_RADIUS));
 
   return (
     <>
-      {hintStart !== undefined && hintEnd !== undefined && (
-        <>
-          <Arc from={hintStart} to={hintEnd} radius={TRACK_RADIUS} width={14} color={COLORS.white} />
-          <Arc from={hintStart} to={hintEnd} radius={TRACK_RADIUS} width={9.5} color={palette.shade} />
-        </>
-      )}
-      <Arc from={origin} to={position} radius={TRACK_RADIUS} width={trackWidth} color={COLORS.accent} />
-      {modulationStart !== undefined && modulationEnd !== undefined && (
-        <Arc
-          from={modulationStart}
-          to={modulationEnd}
-          radius={MODULATION_RADIUS}
-          width={trackWidth / 2}
-          color={COLORS.modulation}
-        />
-      )}
-      <Path
-        d={`M${formatPoint(position, 12)}L${formatPoint(position, CAP_RADIUS - 6)}`}
-        stroke={COLORS.text}
-        strokeWidth={trackWidth * 0.7}
-      />
+      <Path d={pathData} stroke={COLORS.white} strokeWidth={14} />
+      <Path d={pathData} stroke={palette.shade} strokeWidth={9.5} />
     </>
   );
 }
 
-export function KnobDial({ diameter, ...dialProps }: DialProps & { diameter: number }) {
+export function KnobDial({ store, controlId, hint, diameter }: DialProps & { diameter: number }) {
+  const isModulated = useStore(store, ({ patch }) => getModulationRange(patch, controlId) !== undefined);
   const trackWidth = diameter >= LARGE_DIAMETER ? 5.5 : 7;
 
   return (
     <Canvas width={diameter} height={diameter} viewBox="-50 -50 100 100">
-      <Arc from={0} to={1} radius={TRACK_RADIUS} width={trackWidth} color={COLORS.white} opacity={0.22} />
+      <Path
+        d={buildArcPath(0, 1, TRACK_RADIUS)}
+        stroke={COLORS.white}
+        strokeOpacity={0.22}
+        strokeWidth={trackWidth}
+      />
+      {hint && <HintArc store={store} controlId={controlId} hint={hint} />}
+      <PatchPath
+        store={store}
+        buildPath={(patch) =>
+          buildArcPath(getKnobOrigin(controlId), getKnobPosition(patch, controlId), TRACK_RADIUS)
+        }
+        stroke={COLORS.accent}
+        strokeWidth={trackWidth}
+      />
+      {isModulated && (
+        <PatchPath
+          store={store}
+          buildPath={(patch) =>
+            buildRangePath(patch, controlId, getModulationRange(patch, controlId), MODULATION_RADIUS)
+          }
+          stroke={COLORS.modulation}
+          strokeWidth={trackWidth / 2}
+        />
+      )}
       <Circle cy={2} r={CAP_RADIUS} fill={COLORS.text} fillOpacity={0.35} />
       <Circle r={CAP_RADIUS} fill={COLORS.white} />
-      <DialMarks {...dialProps} trackWidth={trackWidth} />
+      <PatchPath
+        store={store}
+        buildPath={(patch) => buildPointerPath(getKnobPosition(patch, controlId))}
+        stroke={COLORS.text}
+        strokeWidth={trackWidth * 0.7}
+      />
     </Canvas>
   );
 }

@@ -1,20 +1,32 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
-import type { Envelope } from "@/domain/synth/patchParams";
 import type { Size } from "@/src/hooks/useLayoutSize";
+import type { PatchStore } from "@/src/stores/patchStore";
 
-import { createEnvelopeOutline, RELEASE_START_X } from "./envelopeLayout";
+import { createEnvelopeOutline, RELEASE_START_X, type EnvelopeId } from "./envelopeLayout";
 import { TRACE_WIDTH } from "./livePaths";
 import { Canvas } from "../../ui/line-art/Canvas";
 import { buildCurvePath } from "../../ui/line-art/drawing";
 import { COLORS } from "../../ui/tokens";
+import { PatchPath } from "../PatchPath";
 
-type EnvelopeGraphProps = { envelope: Envelope; size: Size; inset?: number; children?: ReactNode };
+type EnvelopeGraphProps = {
+  store: PatchStore;
+  envelopeId: EnvelopeId;
+  size: Size;
+  inset?: number;
+  children?: ReactNode;
+};
 
 /** The dashed line marks the moment at which the key is released. */
-export function EnvelopeGraph({ envelope, size, inset = TRACE_WIDTH, children }: EnvelopeGraphProps) {
-  const outline = buildCurvePath(createEnvelopeOutline(envelope), { ...size, inset });
+export function EnvelopeGraph({
+  store,
+  envelopeId,
+  size,
+  inset = TRACE_WIDTH,
+  children,
+}: EnvelopeGraphProps) {
   const releaseX = inset + RELEASE_START_X * (size.width - 2 * inset);
 
   return (
@@ -26,8 +38,9 @@ export function EnvelopeGraph({ envelope, size, inset = TRACE_WIDTH, children }:
         strokeWidth={1.5}
         strokeDasharray={[2, 6]}
       />
-      <Path
-        d={outline}
+      <PatchPath
+        store={store}
+        buildPath={(patch) => buildCurvePath(createEnvelopeOutline(patch[envelopeId]), { ...size, inset })}
         fill={COLORS.white}
         fillOpacity={0.08}
         stroke={COLORS.accent}

@@ -1,6 +1,5 @@
 import { useEffect } from "react";
-import Animated, { useAnimatedProps, useSharedValue } from "react-native-reanimated";
-import { Path } from "react-native-svg";
+import { useSharedValue } from "react-native-reanimated";
 
 import { useIsScreenVisible } from "@/src/hooks/useIsScreenVisible";
 import type { Size } from "@/src/hooks/useLayoutSize";
@@ -17,9 +16,8 @@ import {
   TRACE_WIDTH,
 } from "./livePaths";
 import { Canvas } from "../../ui/line-art/Canvas";
+import { EMPTY_PATH, SharedPath } from "../../ui/line-art/SharedPath";
 import { COLORS } from "../../ui/tokens";
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 export const BACKDROP_OPACITY = 0.26;
 
@@ -44,8 +42,7 @@ export function LiveTrace({ kind, size, isBackdrop = false }: LiveTraceProps) {
   const { width, height } = size;
   const { synthEngine } = useServices();
   const isVisible = useIsScreenVisible();
-  const pathData = useSharedValue("M0 0");
-  const animatedProps = useAnimatedProps(() => ({ d: pathData.get() }));
+  const pathData = useSharedValue(EMPTY_PATH);
 
   useEffect(() => {
     if (!isVisible) return;
@@ -61,7 +58,7 @@ export function LiveTrace({ kind, size, isBackdrop = false }: LiveTraceProps) {
       strokeOpacity={isBackdrop ? BACKDROP_OPACITY : 1}
       strokeWidth={barCount === null ? TRACE_WIDTH : getBarWidth(size, barCount)}
     >
-      <AnimatedPath animatedProps={animatedProps} />
+      <SharedPath pathData={pathData} />
     </Canvas>
   );
 }

@@ -1,10 +1,9 @@
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import type { PlotKind } from "@/domain/course/steps";
 import type { ControlId, PatchParams } from "@/domain/synth/patchParams";
-import type { PatchStore } from "@/src/stores/patchStore";
+import { createPatchStore, type PatchStore } from "@/src/stores/patchStore";
 
 import { PlotArea } from "./PlotArea";
 import { PLOT_LABELS, PlotContent } from "./PlotContent";
@@ -45,34 +44,13 @@ function PlotPanel({ kind, height, children }: PlotProps & { children: ReactNode
   );
 }
 
-export function Plot({ patch, kind, controlId, height }: PlotProps & { patch: PatchParams }) {
-  return (
-    <PlotPanel kind={kind} height={height}>
-      <PlotArea label={PLOT_LABELS[kind]}>
-        {(size) => <PlotContent kind={kind} controlId={controlId} patch={patch} size={size} />}
-      </PlotArea>
-    </PlotPanel>
-  );
-}
-
-type PatchSubscriberProps = { store: PatchStore; children: (patch: PatchParams) => ReactNode };
-
-/** Renders its children again when the patch changes, without rendering its parent. */
-export function PatchSubscriber({ store, children }: PatchSubscriberProps) {
-  return children(useStore(store, ({ patch }) => patch));
-}
-
 type StorePlotProps = PlotProps & { store: PatchStore };
 
 /** A `StorePlot` without its panel. */
 export function StorePlotArea({ store, kind, controlId }: Omit<StorePlotProps, "height">) {
   return (
     <PlotArea label={PLOT_LABELS[kind]}>
-      {(size) => (
-        <PatchSubscriber store={store}>
-          {(patch) => <PlotContent kind={kind} controlId={controlId} patch={patch} size={size} />}
-        </PatchSubscriber>
-      )}
+      {(size) => <PlotContent kind={kind} controlId={controlId} store={store} size={size} />}
     </PlotArea>
   );
 }
@@ -84,4 +62,10 @@ export function StorePlot({ height, ...props }: StorePlotProps) {
       <StorePlotArea {...props} />
     </PlotPanel>
   );
+}
+
+/** A plot of a patch that nothing edits. */
+export function Plot({ patch, ...props }: PlotProps & { patch: PatchParams }) {
+  const store = useMemo(() => createPatchStore(patch, () => {}), [patch]);
+  return <StorePlot store={store} {...props} />;
 }

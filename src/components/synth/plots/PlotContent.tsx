@@ -1,17 +1,20 @@
+import { useStore } from "zustand";
+
 import type { PlotKind } from "@/domain/course/steps";
 import { clamp } from "@/domain/math";
 import { getModulationRange } from "@/domain/synth/modulation";
 import { PARAMETERS } from "@/domain/synth/parameters";
 import type { ControlId, PatchParams } from "@/domain/synth/patchParams";
 import type { Size } from "@/src/hooks/useLayoutSize";
+import type { PatchStore } from "@/src/stores/patchStore";
 
 import { EnvelopeGraph } from "./EnvelopeGraph";
 import { LiveTrace } from "./LiveTrace";
 import { MatrixDiagram } from "./MatrixDiagram";
+import { PatchCurves } from "./PatchCurves";
 import { drawPlotKind } from "./patchDrawings";
 import { createFilterCurve } from "./signalCurves";
 import type { Drawing } from "../../ui/line-art/drawing";
-import { LineArt } from "../../ui/line-art/LineArt";
 import { COLORS } from "../../ui/tokens";
 
 /** What a screen reader says. A label names no value, so it cannot give an answer away. */
@@ -37,9 +40,14 @@ function drawFilterSweep(patch: PatchParams): Drawing {
   );
 }
 
-type PlotContentProps = { kind: PlotKind; patch: PatchParams; controlId?: ControlId; size: Size };
+function StoreMatrixDiagram({ store, size }: { store: PatchStore; size: Size }) {
+  const slots = useStore(store, ({ labelPatch }) => labelPatch.mod);
+  return <MatrixDiagram slots={slots} size={size} />;
+}
 
-export function PlotContent({ kind, patch, controlId, size }: PlotContentProps) {
+type PlotContentProps = { kind: PlotKind; store: PatchStore; controlId?: ControlId; size: Size };
+
+export function PlotContent({ kind, store, controlId, size }: PlotContentProps) {
   switch (kind) {
     case "scope":
     case "spectrum":
@@ -47,24 +55,21 @@ export function PlotContent({ kind, patch, controlId, size }: PlotContentProps) 
       return <LiveTrace key={kind} kind={kind} size={size} />;
     case "wave":
     case "lfo":
-      return <LineArt drawing={drawPlotKind(patch, kind, controlId)} color={COLORS.accent} {...size} />;
+      return (
+        <PatchCurves store={store} drawPatch={(patch) => drawPlotKind(patch, kind, controlId)} size={size} />
+      );
     case "filter":
       return (
         <>
           <LiveTrace kind="spectrum" size={size} isBackdrop />
-          <LineArt
-            drawing={drawFilterSweep(patch)}
-            color={COLORS.accent}
-            faintColor={COLORS.modulation}
-            {...size}
-          />
+          <PatchCurves store={store} drawPatch={drawFilterSweep} faintColor={COLORS.modulation} size={size} />
         </>
       );
     case "ampEnvelope":
-      return <EnvelopeGraph envelope={patch.ampEnv} size={size} />;
+      return <EnvelopeGraph store={store} envelopeId="ampEnv" size={size} />;
     case "filterEnvelope":
-      return <EnvelopeGraph envelope={patch.filtEnv} size={size} />;
+      return <EnvelopeGraph store={store} envelopeId="filtEnv" size={size} />;
     case "matrix":
-      return <MatrixDiagram slots={patch.mod} size={size} />;
+      return <StoreMatrixDiagram store={store} size={size} />;
   }
 }

@@ -5,6 +5,8 @@ import { normalizeValue } from "@/domain/synth/tapers";
 
 import type { Curve } from "../../ui/line-art/drawing";
 
+export type EnvelopeId = "ampEnv" | "filtEnv";
+
 // Widths are fractions of the plot. A stage's width follows its knob, so 5 ms and 10 s are both visible.
 const MIN_STAGE_WIDTH = 0.005;
 export const STAGE_WIDTH_RANGE = 0.3;

@@ -17,6 +17,10 @@ type LineArtProps = {
   isFixedSize?: boolean;
 };
 
+export function getFaintStroke(color: string, mainStrokeWidth: number) {
+  return { stroke: color, strokeOpacity: 0.3, strokeWidth: 0.65 * mainStrokeWidth };
+}
+
 export function LineArt({
   drawing,
   width,
@@ -34,12 +38,7 @@ export function LineArt({
     <View aria-hidden style={{ width: isFixedSize ? width : "100%", aspectRatio: width / height }}>
       <Canvas width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
         {faintPaths.length > 0 && (
-          <Path
-            d={faintPaths.join("")}
-            stroke={faintColor}
-            strokeOpacity={0.3}
-            strokeWidth={strokeWidth * 0.65}
-          />
+          <Path d={faintPaths.join("")} {...getFaintStroke(faintColor, strokeWidth)} />
         )}
         <Path d={mainPath} stroke={color} strokeWidth={strokeWidth} />
       </Canvas>

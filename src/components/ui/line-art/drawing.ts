@@ -4,7 +4,8 @@ export type Curve = (x: number) => number;
 /** The first curve is drawn in full. The others are faint and behind it. */
 export type Drawing = readonly Curve[];
 
-type Frame = { width: number; height: number; inset: number };
+/** `left` and `top` move the frame from the origin. */
+type Frame = { width: number; height: number; inset: number; left?: number; top?: number };
 
 const MIN_SEGMENT_COUNT = 120;
 /** How far a path can be from its curve, in the units of its frame. */
@@ -34,15 +35,15 @@ export function findCornerIndexes(values: readonly number[], tolerance: number):
 }
 
 /** Returns SVG path data. It samples the curve at each unit of width, and keeps only the points where it bends. */
-export function buildCurvePath(curve: Curve, { width, height, inset }: Frame): string {
+export function buildCurvePath(curve: Curve, { width, height, inset, left = 0, top = 0 }: Frame): string {
   const segmentCount = Math.max(MIN_SEGMENT_COUNT, Math.round(width));
-  const tops: number[] = [];
+  const yValues: number[] = [];
   for (let index = 0; index <= segmentCount; index++)
-    tops.push(height / 2 - curve(index / segmentCount) * (height / 2 - inset));
+    yValues.push(top + height / 2 - curve(index / segmentCount) * (height / 2 - inset));
 
-  const points = findCornerIndexes(tops, PATH_TOLERANCE).map((index) => {
-    const left = inset + (index / segmentCount) * (width - 2 * inset);
-    return `${Math.round(left * 100) / 100} ${Math.round(tops[index]! * 100) / 100}`;
+  const points = findCornerIndexes(yValues, PATH_TOLERANCE).map((index) => {
+    const x = left + inset + (index / segmentCount) * (width - 2 * inset);
+    return `${Math.round(x * 100) / 100} ${Math.round(yValues[index]! * 100) / 100}`;
   });
   return `M${points.join("L")}`;
 }

@@ -1,0 +1,37 @@
+import { useEffect } from "react";
+import { useSharedValue } from "react-native-reanimated";
+import { G, type GProps } from "react-native-svg";
+
+import type { PatchParams } from "@/domain/synth/patchParams";
+import type { PatchStore } from "@/src/stores/patchStore";
+
+import { SharedPath } from "../ui/line-art/SharedPath";
+
+type PatchPathProps = GProps & {
+  store: PatchStore;
+  /** Returns SVG path data. */
+  buildPath: (patch: PatchParams) => string;
+};
+
+/** A path that follows the patch in `store`, so that a frame of a drag needs no React render. */
+export function PatchPath({ store, buildPath, ...paintProps }: PatchPathProps) {
+  const pathData = useSharedValue(() => buildPath(store.getState().patch));
+
+  useEffect(() => {
+    // Reading a shared value would wait for the UI thread.
+    let currentPath = buildPath(store.getState().patch);
+    pathData.set(currentPath);
+
+    return store.subscribe(({ patch }, previousState) => {
+      const path = patch === previousState.patch ? currentPath : buildPath(patch);
+      if (path !== currentPath) pathData.set(path);
+      currentPath = path;
+    });
+  }, [store, buildPath, pathData]);
+
+  return (
+    <G {...paintProps}>
+      <SharedPath pathData={pathData} />
+    </G>
+  );
+}
