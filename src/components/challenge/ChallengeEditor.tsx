@@ -1,6 +1,7 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { isPatchChallenge } from "@/domain/course/steps";
+import { clamp } from "@/domain/math";
 import type { ControlId } from "@/domain/synth/patchParams";
 import { EditedPlot } from "@/src/components/player/EditedPlot";
 import { PlotSlot } from "@/src/components/player/PlotSlot";
@@ -9,6 +10,7 @@ import { StepHeading } from "@/src/components/player/StepHeading";
 import { StepKeyboard } from "@/src/components/player/StepKeyboard";
 import { StepFooter, StepLayout } from "@/src/components/player/StepLayout";
 import { TransportChips } from "@/src/components/player/TransportChips";
+import { useScaledScreenSize } from "@/src/components/player/useScaledScreenSize";
 import { Button } from "@/src/components/ui/Button";
 import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 
@@ -16,8 +18,12 @@ import { ControlDescription } from "./ControlDescription";
 import { ControlPanel } from "./ControlPanel";
 import { FeedbackNotice, type TryResult } from "./FeedbackNotice";
 import { ListeningPanel } from "./ListeningPanel";
+import { OneLineHeading } from "./OneLineHeading";
 import { useControlPages } from "./useControlPages";
 import { MATCH_SOUNDS, useMatchSounds, type Challenge } from "./useMatchSounds";
+
+/** Above tabs, the plot's height depends only on the screen, so that the tabs stay in place from page to page. */
+const HEIGHT_AROUND_PAGED_PLOT = 860;
 
 type ChallengeEditorProps = {
   challenge: Challenge;
@@ -43,6 +49,8 @@ export function ChallengeEditor({
 }: ChallengeEditorProps) {
   const { step, store, stepPlayback, overline } = challenge;
   const isCompactScreen = useIsCompactScreen();
+  const screenSize = useScaledScreenSize();
+  const pagedPlotHeight = clamp(useWindowDimensions().height - HEIGHT_AROUND_PAGED_PLOT, 88, 400);
   const paging = useControlPages(step.controls, lastTry);
   const sounds = useMatchSounds(challenge, {
     initialSound: hasHeardSounds ? "attempt" : "target",
@@ -53,10 +61,30 @@ export function ChallengeEditor({
   const hasHeardBoth = sounds.unheardSounds.length === 0;
 
   const hasPlot = !(isCompactScreen && isPatchChallenge(step));
+  // Pages of controls fill a phone, so the caption moves from the heading to the target's panel.
+  const isCrowded = paging !== undefined && hasPlot && screenSize !== "large";
+
+  const heading = isCrowded ? (
+    <OneLineHeading title={step.title} overline={overline} />
+  ) : (
+    <StepHeading
+      step={step}
+      overline={overline}
+      caption={lastTry ? undefined : caption}
+      isDense={step.controls.length > 3}
+    />
+  );
+
+  const listeningPanel =
+    isCrowded && caption ? (
+      <ListeningPanel text={caption} variant="small" />
+    ) : (
+      <ListeningPanel text="This is the target. No picture, only your ears." />
+    );
 
   const plot =
     sounds.selectedSound === "target" ? (
-      <ListeningPanel text="This is the target. No picture, only your ears." />
+      listeningPanel
     ) : (
       <EditedPlot step={step} store={store} visibleControlIds={paging?.currentPage.controlIds} />
     );
@@ -88,17 +116,15 @@ export function ChallengeEditor({
 
   return (
     <StepLayout
-      heading={
-        <StepHeading step={step} overline={overline} caption={caption} isDense={step.controls.length > 3} />
-      }
+      heading={heading}
       stickyContent={
         <SoundSegments sounds={sounds} labeledSounds={MATCH_SOUNDS} isDisabled={isTargetUnheard} />
       }
       footer={footer}
       scrollTrigger={(lastTry?.tryNumber ?? 0) + Number(stepPlayback.isKeyboardOn)}
     >
-      {/* Above tabs, the plot has a fixed height, so that the tabs stay in place from page to page. */}
-      {hasPlot && (paging ? <View className="h-24">{plot}</View> : <PlotSlot>{plot}</PlotSlot>)}
+      {hasPlot &&
+        (paging ? <View style={{ minHeight: pagedPlotHeight }}>{plot}</View> : <PlotSlot>{plot}</PlotSlot>)}
       <ControlPanel
         step={step}
         store={store}

@@ -7,12 +7,14 @@ import { StepKeyboard } from "@/src/components/player/StepKeyboard";
 import { StepLayout } from "@/src/components/player/StepLayout";
 import { getStepPlotKind } from "@/src/components/player/stepPlot";
 import { TransportChips } from "@/src/components/player/TransportChips";
+import { useScaledScreenSize } from "@/src/components/player/useScaledScreenSize";
 import { Plot } from "@/src/components/synth/plots/Plot";
-import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 
 import type { TryResult } from "./FeedbackNotice";
 import { MATCH_SOUNDS, useMatchSounds, type Challenge } from "./useMatchSounds";
 import { ValueTable } from "./ValueTable";
+
+const MAX_ROWS_BESIDE_PLOT = { compact: 1, regular: 3, large: 10 };
 
 type ChallengeResultProps = {
   challenge: Challenge;
@@ -29,7 +31,7 @@ export function ChallengeResult({
   onContinue,
 }: ChallengeResultProps) {
   const { step, store, stepPlayback, overline } = challenge;
-  const maxRowsBesidePlot = useIsCompactScreen() ? 1 : 3;
+  const maxRowsBesidePlot = MAX_ROWS_BESIDE_PLOT[useScaledScreenSize()];
   const sounds = useMatchSounds(challenge, { initialSound: "attempt", unheardSounds: [] });
 
   const attemptPatch = store.getState().patch;

@@ -21,14 +21,9 @@ export function ControlPanel({ step, store, paging, lastTry, isDisabled }: Contr
   const controlIds = paging?.currentPage.controlIds ?? step.controls;
 
   return (
-    <View className="grow gap-1">
+    <View className="grow gap-2">
       {paging && <SectionTabs {...paging} />}
-      <View
-        role="group"
-        aria-label="Controls"
-        aria-disabled={isDisabled}
-        className="grow justify-center py-1"
-      >
+      <View role="group" aria-label="Controls" aria-disabled={isDisabled} className="grow justify-center">
         <ControlGrid
           store={store}
           controlIds={controlIds}

@@ -3,11 +3,13 @@ import { View } from "react-native";
 import { Rings } from "@/src/components/player/Rings";
 import { IconCircle } from "@/src/components/ui/IconCircle";
 import { usePalette } from "@/src/components/ui/palette";
-import { Text } from "@/src/components/ui/Text";
+import { Text, type TextVariant } from "@/src/components/ui/Text";
 import { COLORS } from "@/src/components/ui/tokens";
 
+type ListeningPanelProps = { text: string; variant?: TextVariant };
+
 /** Replaces the plot while a hidden sound plays, because a live plot would show the answer. */
-export function ListeningPanel({ text }: { text: string }) {
+export function ListeningPanel({ text, variant }: ListeningPanelProps) {
   const palette = usePalette();
 
   return (
@@ -18,7 +20,7 @@ export function ListeningPanel({ text }: { text: string }) {
       <Rings ringWidth={7}>
         <IconCircle icon="ear-listen" size={40} backgroundColor={COLORS.white} />
       </Rings>
-      <Text color={COLORS.white} className="max-w-56 shrink">
+      <Text variant={variant} color={COLORS.white} className="max-w-64 shrink">
         {text}
       </Text>
     </View>

@@ -89,7 +89,7 @@ export function PatchChallenge({
   return (
     <ChallengeEditor
       challenge={challenge}
-      caption={lastTry ? undefined : caption}
+      caption={caption}
       hasControlDescriptions={hasControlDescriptions}
       hasHeardSounds={compareOrder !== null}
       lastTry={lastTry}

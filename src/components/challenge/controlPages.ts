@@ -11,7 +11,7 @@ export type ControlPage = { section: SynthSection; title: string; controlIds: Co
 
 /** A control is on the page where Free Play has it, so that the learner finds it there again. */
 function getPageTitle(controlId: ControlId): string {
-  if (isRouteId(controlId)) return `${SOURCE_LABELS[ROUTES[controlId].source]} routes`;
+  if (isRouteId(controlId)) return `From ${SOURCE_LABELS[ROUTES[controlId].source]}`;
 
   const page = Object.values(SECTION_PAGES)
     .flat()

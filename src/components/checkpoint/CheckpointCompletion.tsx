@@ -27,7 +27,7 @@ export function CheckpointCompletion({ actId, reward, preset }: SavedCheckpoint 
         palette={palette}
         drawing={getCheckpointDrawing(actId)}
         title={nextAct ? `Act ${actId} complete` : "Course complete"}
-        message={`You built this sound from scratch, by ear. ${nextAct ? `Next up: ${nextAct.title}.` : "Now go and make your own."}`}
+        message={`You built this sound from scratch, by ear.\n${nextAct ? `Next up: ${nextAct.title}.` : "Now go and make your own."}`}
         reward={reward}
         primaryAction={{ label: "Continue", onPress: navigation.goBack }}
         secondaryAction={{ label: "Open it in Free Play", onPress: () => openPreset(preset.id) }}

@@ -11,7 +11,7 @@ import { CheckpointCompletion } from "./CheckpointCompletion";
 
 const LEAVE_CONFIRMATION = {
   title: "Leave this checkpoint?",
-  message: "Your patch is kept as it is, so you can finish it any time.",
+  message: "Your patch will be here when you come back.",
 };
 
 export function CheckpointScreen({ route }: RootScreenProps<"Checkpoint">) {

@@ -22,6 +22,8 @@ import { createDailyDrawing } from "./dailyDrawing";
 
 /** The drawing gets the height that the rest of the screen leaves, so that the button stays in view. */
 const HEIGHT_AROUND_DRAWING = 670;
+/** Below this height, relative to the system's text size, the button needs the drawing's place. */
+const MIN_HEIGHT_FOR_DRAWING = 500;
 
 function MatchedText() {
   const nowMs = useNowMs();
@@ -33,11 +35,13 @@ export function TodayCard({ date, dailyPatch: { name, step } }: { date: LocalDat
   const navigation = useNavigation();
   const palette = usePalette();
   const isCompactScreen = useIsCompactScreen();
-  const drawingHeight = clamp(useWindowDimensions().height - HEIGHT_AROUND_DRAWING, 80, 170);
+  const { height, fontScale } = useWindowDimensions();
+  const hasDrawing = height / fontScale >= MIN_HEIGHT_FOR_DRAWING;
+  const drawingHeight = clamp(height - HEIGHT_AROUND_DRAWING, 80, 170);
   const drawing = useMemo(() => createDailyDrawing(date), [date]);
   const { passed, tries } = useDailyAttempt(date);
   const prompt = tries > 0 ? `${formatCount(tries, "try", "tries")} so far.` : "Match it by ear.";
-  const startLabel = `${isCompactScreen ? "Hear it" : "Hear today's sound"} · +${XP_AMOUNTS.dailyPatch} XP`;
+  const startLabel = `${isCompactScreen ? "Hear it" : "Hear today's sound"} · +${XP_AMOUNTS.dailyPatch}\u00A0XP`;
 
   return (
     <View
@@ -64,14 +68,16 @@ export function TodayCard({ date, dailyPatch: { name, step } }: { date: LocalDat
           </Text>
         )}
       </View>
-      <LineArt
-        drawing={drawing}
-        width={320}
-        height={drawingHeight}
-        strokeWidth={4}
-        color={COLORS.accent}
-        faintColor={COLORS.white}
-      />
+      {hasDrawing && (
+        <LineArt
+          drawing={drawing}
+          width={320}
+          height={drawingHeight}
+          strokeWidth={4}
+          color={COLORS.accent}
+          faintColor={COLORS.white}
+        />
+      )}
       <Button
         label={passed ? "Play it again" : startLabel}
         variant={passed ? "shade" : "light"}

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { EXPERIENCE_LEVELS, type ExperienceLevel } from "@/domain/sync/records";
+import { useScaledScreenSize } from "@/src/components/player/useScaledScreenSize";
 import { Button } from "@/src/components/ui/Button";
 import { sampleSine } from "@/src/components/ui/line-art/curves";
 import type { Drawing } from "@/src/components/ui/line-art/drawing";
@@ -12,7 +13,6 @@ import { RadioCard } from "@/src/components/ui/RadioCard";
 import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { COLORS, getActPalette, type Palette } from "@/src/components/ui/tokens";
-import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 
 import { OnboardingHeader } from "./OnboardingHeader";
 import type { OnboardingStepProps } from "./onboardingRoutes";
@@ -37,7 +37,7 @@ const LEVEL_OPTIONS: Record<ExperienceLevel, LevelOption> = {
 type LevelCardProps = { option: LevelOption; isSelected: boolean; onSelect: () => void };
 
 function LevelCard({ option: { title, description, drawing, palette }, ...radioProps }: LevelCardProps) {
-  const illustration = !useIsCompactScreen() && (
+  const illustration = useScaledScreenSize() !== "compact" && (
     <View className="rounded-xl p-6" style={{ backgroundColor: palette.tint }}>
       <LineArt drawing={drawing} width={282} height={80} color={palette.base} />
     </View>

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { Notice } from "@/src/components/playback/Notice";
+import { useScaledScreenSize } from "@/src/components/player/useScaledScreenSize";
 import { formatReminderTime } from "@/src/components/reminder/reminderTime";
 import { TimePicker } from "@/src/components/reminder/TimePicker";
 import { Button } from "@/src/components/ui/Button";
@@ -11,7 +12,6 @@ import { PageHeading } from "@/src/components/ui/PageHeading";
 import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { BRAND_PALETTE, COLORS } from "@/src/components/ui/tokens";
-import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 import { useReminder, useReminderActions } from "@/src/hooks/useReminder";
 import { REMINDER_TEXT } from "@/src/services/push/pushService";
 
@@ -48,7 +48,7 @@ export function ReminderStep({ navigation, route }: OnboardingStepProps<"Reminde
   const reminder = useReminder();
   const { enableReminder, disableReminder, enableInSettings } = useReminderActions();
   const [time, setTime] = useState(reminder.time);
-  const isCompactScreen = useIsCompactScreen();
+  const hasPreview = useScaledScreenSize() !== "compact";
   const isDenied = reminder.permission === "denied";
 
   async function acceptReminder() {
@@ -83,7 +83,7 @@ export function ReminderStep({ navigation, route }: OnboardingStepProps<"Reminde
           message="Allow them in Settings to get a reminder. Everything else works without one."
         />
       )}
-      {!isCompactScreen && <NotificationPreview time={time} />}
+      {hasPreview && <NotificationPreview time={time} />}
       <Card>
         <TimePicker time={time} onChange={setTime} />
       </Card>

@@ -108,7 +108,7 @@ export function PaywallScreen({ route }: RootScreenProps<"Paywall">) {
           <Text variant={isCompactScreen ? "subheading" : "title"} role="heading">
             Build any sound you can imagine
           </Text>
-          <ProBenefits />
+          {!isCompactScreen && <ProBenefits />}
         </View>
         {arePlansLoading && <PlanListSkeleton />}
         {plans && (
@@ -119,6 +119,8 @@ export function PaywallScreen({ route }: RootScreenProps<"Paywall">) {
             onSelect={setPlanId}
           />
         )}
+        {/* On a short phone the plans come first, so that large text or a notice does not hide the prices. */}
+        {isCompactScreen && <ProBenefits />}
       </View>
     </Screen>
   );

@@ -3,11 +3,10 @@ import { View } from "react-native";
 import { PLACEMENT_PASS_COUNT, PLACEMENT_QUESTION_COUNT } from "@/domain/drills/placement";
 import { ModuleThumbnail } from "@/src/components/practice/ModuleThumbnail";
 import { Button } from "@/src/components/ui/Button";
+import { Card } from "@/src/components/ui/Card";
 import type { IconName } from "@/src/components/ui/Icon";
 import { IconCircle } from "@/src/components/ui/IconCircle";
 import { NavigationBar } from "@/src/components/ui/NavigationBar";
-import { Row } from "@/src/components/ui/Row";
-import { RowGroup } from "@/src/components/ui/RowGroup";
 import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { COLORS, getActPalette } from "@/src/components/ui/tokens";
@@ -51,15 +50,16 @@ export function PlacementIntro({ actId, onStart }: { actId: number; onStart: () 
         <Text variant="overline" color={palette.tint}>
           What it covers
         </Text>
-        <RowGroup>
+        <Card className="gap-2">
           {getActModules(actId).map((courseModule) => (
-            <Row
-              key={courseModule.id}
-              title={courseModule.title}
-              leading={<ModuleThumbnail moduleId={courseModule.id} />}
-            />
+            <View key={courseModule.id} className="flex-row items-center gap-3">
+              <ModuleThumbnail moduleId={courseModule.id} />
+              <Text variant="bodyBold" className="flex-1">
+                {courseModule.title}
+              </Text>
+            </View>
           ))}
-        </RowGroup>
+        </Card>
       </View>
     </Screen>
   );

@@ -2,13 +2,14 @@ import { View } from "react-native";
 
 import { Text } from "@/src/components/ui/Text";
 import { COLORS } from "@/src/components/ui/tokens";
-import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
+
+import { useScaledScreenSize } from "./useScaledScreenSize";
 
 export function CenteredMessage({ title, message }: { title: string; message: string }) {
   return (
     <View className="gap-1 pb-1">
       <Text
-        variant={useIsCompactScreen() ? "title" : "display"}
+        variant={useScaledScreenSize() === "compact" ? "title" : "display"}
         role="heading"
         color={COLORS.white}
         className="text-center"

@@ -32,7 +32,7 @@ export function LeaveConfirmation({ title, message, onDiscard }: LeaveConfirmati
   return (
     <Sheet title={title} message={message} onClose={closeSheet}>
       <Button label="Keep going" onPress={closeSheet} />
-      <Button label="Leave" variant="link" onPress={leaveScreen} />
+      <Button label="Leave" variant={onDiscard ? "secondary" : "link"} onPress={leaveScreen} />
       {onDiscard && <Button label="Discard my changes" variant="link" onPress={discardChanges} />}
     </Sheet>
   );

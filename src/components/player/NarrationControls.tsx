@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { useMaxLabelScale } from "@/src/components/synth/useMaxLabelScale";
 import { Icon } from "@/src/components/ui/Icon";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { Text } from "@/src/components/ui/Text";
@@ -17,6 +18,7 @@ export function NarrationControls({ stepId }: { stepId: string }) {
   const isVolumeZero = useSetting("narrationVolume") === 0;
   const updateSettings = useUpdateSettings();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const maxLabelScale = useMaxLabelScale();
 
   if (isScreenReaderEnabled || isVolumeZero || !hasNarration(stepId)) return null;
 
@@ -29,7 +31,7 @@ export function NarrationControls({ stepId }: { stepId: string }) {
           className="min-h-11 flex-row items-center gap-1.5 pl-3 pr-1"
         >
           <Icon name={isSpeaking ? "forward-step" : "rotate-left"} size={12} color={COLORS.white} />
-          <Text variant="smallBold" color={COLORS.white}>
+          <Text variant="smallBold" color={COLORS.white} maxFontSizeMultiplier={maxLabelScale}>
             {isSpeaking ? "Skip narration" : "Replay"}
           </Text>
         </Touchable>

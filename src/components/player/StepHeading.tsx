@@ -2,15 +2,18 @@ import { memo } from "react";
 import { View } from "react-native";
 
 import type { Step } from "@/domain/course/steps";
+import { useMaxLabelScale } from "@/src/components/synth/useMaxLabelScale";
 import { Entrance } from "@/src/components/ui/Entrance";
 import { usePalette } from "@/src/components/ui/palette";
 import { Text } from "@/src/components/ui/Text";
 import { COLORS } from "@/src/components/ui/tokens";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 
 import { Caption } from "./Caption";
 import { NarrationControls } from "./NarrationControls";
+import { useScaledScreenSize } from "./useScaledScreenSize";
+
+const TITLE_VARIANTS = { compact: "heading", regular: "title", large: "display" } as const;
 
 type StepHeadingProps = {
   step: Pick<Step, "id" | "title">;
@@ -27,24 +30,29 @@ export const StepHeading = memo(function StepHeading({
   isDense = false,
 }: StepHeadingProps) {
   const palette = usePalette();
-  const isCompactScreen = useIsCompactScreen();
+  const screenSize = useScaledScreenSize();
+  const maxLabelScale = useMaxLabelScale();
+  const hasSmallCaption = screenSize === "compact" || (screenSize === "regular" && isDense);
   useAnnouncement(step.title);
 
   return (
     <Entrance fromOffsetY={8}>
       <View className="z-10 min-h-11 flex-row items-center">
-        <Text variant="overline" color={palette.tint} className="flex-1">
+        <Text
+          variant="overline"
+          color={palette.tint}
+          maxFontSizeMultiplier={maxLabelScale}
+          className="flex-1"
+        >
           {overline}
         </Text>
         {caption !== undefined && <NarrationControls stepId={step.id} />}
       </View>
-      <View className={isCompactScreen ? "-mt-2.5 gap-1 pb-1" : "-mt-2.5 gap-2 pb-2.5"}>
-        <Text variant={isCompactScreen ? "heading" : "title"} role="heading" color={COLORS.white}>
+      <View className={screenSize === "compact" ? "-mt-2.5 gap-1 pb-1" : "-mt-2.5 gap-2 pb-2.5"}>
+        <Text variant={TITLE_VARIANTS[screenSize]} role="heading" color={COLORS.white}>
           {step.title}
         </Text>
-        {caption !== undefined && (
-          <Caption text={caption} variant={isCompactScreen || isDense ? "body" : "large"} />
-        )}
+        {caption !== undefined && <Caption text={caption} variant={hasSmallCaption ? "body" : "large"} />}
       </View>
     </Entrance>
   );

@@ -35,7 +35,7 @@ export function LevelCard() {
     <Card className="gap-3">
       <SectionHeader title={`Level ${level}`} detail={`${xp} / ${nextLevelXp} XP`} />
       <ProgressBar fraction={levelFraction} />
-      <View className="flex-row">
+      <View className="flex-row gap-2">
         <Statistic label="Day streak" value={streak} icon="fire" color={COLORS.streak} />
         <Statistic label="Best streak" value={longestStreak} icon="medal" color={COLORS.brand} />
         <Statistic label="Lessons" value={lessonCount} icon="circle-check" color={COLORS.success} />

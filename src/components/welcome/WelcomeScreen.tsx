@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { LegalLinks } from "@/src/components/legal/LegalLinks";
 import { Notice } from "@/src/components/playback/Notice";
+import { useScaledScreenSize } from "@/src/components/player/useScaledScreenSize";
 import { SignInOptions } from "@/src/components/sign-in/SignInOptions";
 import { Button } from "@/src/components/ui/Button";
 import { Screen } from "@/src/components/ui/Screen";
@@ -18,6 +19,7 @@ export function WelcomeScreen() {
   const { status, user } = useSession();
   const { continueAsGuest } = useSessionActions();
   const isCompactScreen = useIsCompactScreen();
+  const taglineVariant = useScaledScreenSize() === "compact" ? "body" : "large";
 
   return (
     <Screen isFullBleed>
@@ -32,7 +34,7 @@ export function WelcomeScreen() {
         >
           Earshape
         </Text>
-        <Text variant={isCompactScreen ? "body" : "large"} color={COLORS.white}>
+        <Text variant={taglineVariant} color={COLORS.white}>
           {"Hear a sound. Know how it's made.\nBuild it on a real synth."}
         </Text>
       </View>

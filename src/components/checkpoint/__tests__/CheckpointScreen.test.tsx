@@ -63,7 +63,7 @@ it("says why a ninth route cannot be turned", async () => {
   await pressByRole("tab", "Mod");
 
   for (const source of ["LFO", "Envelope", "Velocity"]) {
-    await pressByRole("tab", `${source} routes`);
+    await pressByRole("tab", `From ${source}`);
     const knobNames = screen.getAllByRole("adjustable").map((knob) => knob.props["aria-label"]);
     for (const name of knobNames.slice(0, source === "Velocity" ? 2 : 3)) await stepKnob(name, "increment");
   }
