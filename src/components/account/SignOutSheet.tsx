@@ -39,7 +39,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }) {
           <Notice
             icon="sliders"
             title="Free Play has an unsaved edit"
-            message="Only saved patches sync. Save it first to keep it."
+            message="Save it first, or it will be lost."
           />
         )}
         <Button

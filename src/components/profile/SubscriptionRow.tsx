@@ -33,7 +33,7 @@ export function SubscriptionRow() {
   const openManagementPage = useOpenManagementPage();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const { summary, detail } = describeSubscription(entitlement, { isPro });
+  const { title, summary, detail } = describeSubscription(entitlement, { isPro });
   const canSubscribe = !isPro && entitlement.status !== "past_due";
 
   function openPaywall() {
@@ -51,8 +51,8 @@ export function SubscriptionRow() {
       />
       {isSheetOpen && (
         <Sheet
-          title={summary}
-          message={detail}
+          title={title}
+          message={`${summary}. ${detail}`}
           illustration={<IconCircle icon="crown" size={56} />}
           onClose={() => setIsSheetOpen(false)}
         >
