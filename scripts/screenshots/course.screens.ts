@@ -1,4 +1,4 @@
-import { expect, test } from "@playwright/test";
+import { expect } from "@playwright/test";
 
 import { collectConsoleProblems, openApp } from "@/test/e2e/support/app";
 import {
@@ -10,6 +10,7 @@ import {
 } from "@/test/e2e/support/lessons";
 
 import { captureScreen } from "./captureScreen";
+import { test } from "./deviceTest";
 
 /** One lesson of each act. */
 const SAMPLE_LESSON_IDS = ["m03-l2", "m10-l4", "m14-l2", "m15-l3", "m22-l1", "m24-l4", "m26-l3"];

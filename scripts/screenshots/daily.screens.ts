@@ -1,9 +1,8 @@
-import { test } from "@playwright/test";
-
 import { openApp, pressButton } from "@/test/e2e/support/app";
 import { dragKnobsUntilMatched, openDailyTab } from "@/test/e2e/support/daily";
 
 import { captureScreen } from "./captureScreen";
+import { test } from "./deviceTest";
 
 test("daily", async ({ page }) => {
   await openApp(page);
@@ -19,6 +18,9 @@ test("daily", async ({ page }) => {
   await captureScreen(page, "daily-challenge");
   await pressButton(page, "Check");
   await captureScreen(page, "daily-failed");
+  await pressButton(page, "Close");
+  await captureScreen(page, "daily-leave");
+  await pressButton(page, "Keep going");
   await dragKnobsUntilMatched(page);
   await pressButton(page, "Continue");
   await page.getByText("+20 XP", { exact: true }).waitFor();

@@ -1,9 +1,10 @@
-import { test, type Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 
 import { getButton, openApp, openTab, pressButton } from "@/test/e2e/support/app";
 import { getCenter, getKnob, openMyPatches, selectTab, startMouseDrag } from "@/test/e2e/support/freePlay";
 
 import { captureScreen } from "./captureScreen";
+import { test } from "./deviceTest";
 
 async function openFactorySound(page: Page, name: string) {
   await openMyPatches(page);

@@ -1,8 +1,9 @@
-import { expect, test } from "@playwright/test";
+import { expect } from "@playwright/test";
 
 import { getButton, openApp } from "@/test/e2e/support/app";
 
 import { captureScreen } from "./captureScreen";
+import { test } from "./deviceTest";
 
 test("splash", async ({ page }) => {
   await openApp(page);

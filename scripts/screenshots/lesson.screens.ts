@@ -1,4 +1,4 @@
-import { test, type Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 
 import type { Learner } from "@/dev/seeded-learners/learners";
 import type { Step } from "@/domain/course/steps";
@@ -12,6 +12,7 @@ import {
 } from "@/test/e2e/support/lessons";
 
 import { captureScreen } from "./captureScreen";
+import { test } from "./deviceTest";
 
 /** Loads a learner whose saved step is the lesson's last step of `kind`, and stays on Path. */
 async function prepareStep<Kind extends Step["kind"]>(
@@ -103,6 +104,14 @@ test("knob match", async ({ page }) => {
   await driver.completeSteps(laterSteps);
   await page.getByText("+10 XP").waitFor();
   await captureScreen(page, "lesson-perfect-achievement");
+});
+
+test("level up", async ({ page }) => {
+  const { driver, step, laterSteps } = await prepareStep(page, "m03-l2", "patchMatch", { isPro: true });
+  await openLesson(page);
+  await driver.completeSteps([step, ...laterSteps]);
+  await page.getByText("+10 XP").waitFor();
+  await captureScreen(page, "lesson-level-up");
 });
 
 test("patch challenge", async ({ page }) => {

@@ -1,9 +1,8 @@
-import { test } from "@playwright/test";
-
 import { openApp, pressButton } from "@/test/e2e/support/app";
 import { openMyPatches } from "@/test/e2e/support/freePlay";
 
 import { captureScreen } from "./captureScreen";
+import { test } from "./deviceTest";
 
 test("no patches", async ({ page }) => {
   await openApp(page, "newGuest");

@@ -1,8 +1,7 @@
-import { test } from "@playwright/test";
-
 import { openApp, pressButton } from "@/test/e2e/support/app";
 
 import { captureScreen } from "./captureScreen";
+import { test } from "./deviceTest";
 
 test("new learner", async ({ page }) => {
   await openApp(page, "newGuest");
@@ -26,6 +25,9 @@ test("learner in Module 1", async ({ page }) => {
 test("Pro learner", async ({ page }) => {
   await openApp(page, { isPro: true, lessonCount: 6, streakDays: 6, dueReviews: 2 });
   await captureScreen(page, "path-in-progress");
+  await pressButton(page, "Unlimited hearts");
+  await captureScreen(page, "path-hearts-unlimited");
+  await pressButton(page, "Got it");
   await pressButton(page, /^Module 1,/);
   await captureScreen(page, "module-complete");
   await pressButton(page, "Back");

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import { test, type Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 
 import course from "@/content/course.json" with { type: "json" };
 import { drawPlacementQuestions } from "@/domain/drills/placement";
@@ -10,6 +10,7 @@ import { getButton, openApp, openTab, pressButton } from "@/test/e2e/support/app
 import { REPOSITORY_ROOT } from "@/test/e2e/support/baseConfig";
 
 import { captureScreen } from "./captureScreen";
+import { test } from "./deviceTest";
 
 /** With a constant random source, every draw takes the first item, and A is always the correct sound. */
 function fixRandomDraws(page: Page) {

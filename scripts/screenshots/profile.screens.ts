@@ -1,4 +1,4 @@
-import { test, type Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 
 import type { BillingOutcome } from "@/dev/FakeBilling";
 import type { Entitlement } from "@/domain/access/entitlement";
@@ -6,6 +6,7 @@ import { DAY_MS, formatTimestamp } from "@/domain/time";
 import { getButton, openApp, openTab, pressButton } from "@/test/e2e/support/app";
 
 import { captureScreen } from "./captureScreen";
+import { test } from "./deviceTest";
 
 const SUBSCRIPTION_CHANGES: Record<string, Partial<Entitlement>> = {
   trialing: { status: "trialing" },

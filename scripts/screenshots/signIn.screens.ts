@@ -1,15 +1,24 @@
-import { test, type Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 
 import { getButton, openApp, openTab, pressButton } from "@/test/e2e/support/app";
+import { getKnob } from "@/test/e2e/support/freePlay";
 import { createEmailAddress, requestSignInCode, setOnline, signInWithEmail } from "@/test/e2e/support/signIn";
 
 import { captureScreen } from "./captureScreen";
+import { test } from "./deviceTest";
+
+const CORS_HEADERS = { "access-control-allow-origin": "*" };
 
 type ErrorBody = { code: string; retryAfterSeconds?: number };
 
 async function failNextRequest(page: Page, urlPattern: string, status: number, error: ErrorBody) {
-  const response = { status, json: { error }, headers: { "access-control-allow-origin": "*" } };
+  const response = { status, json: { error }, headers: CORS_HEADERS };
   await page.route(urlPattern, (route) => route.fulfill(response), { times: 1 });
+}
+
+/** Resolves when the next request arrives, and leaves it unanswered. */
+function stallNextRequest(page: Page, urlPattern: string): Promise<Route> {
+  return new Promise((resolve) => void page.route(urlPattern, resolve, { times: 1 }));
 }
 
 test("welcome, email and code", async ({ page }) => {
@@ -34,9 +43,10 @@ test("welcome, email and code", async ({ page }) => {
   await failNextRequest(page, "**/auth/magic-link", 429, { code: "rate_limited", retryAfterSeconds: 840 });
   await pressButton(page, "Send me a code");
   await captureScreen(page, "sign-in-email-rate-limited");
-  await page.route("**/auth/magic-link", () => {}, { times: 1 });
+  const stalledRoute = stallNextRequest(page, "**/auth/magic-link");
   await pressButton(page, "Send me a code");
   await captureScreen(page, "sign-in-email-sending");
+  await (await stalledRoute).abort();
   await pressButton(page, "Back");
 
   const code = await requestSignInCode(page, createEmailAddress());
@@ -83,10 +93,19 @@ test("account", async ({ page }) => {
   await captureScreen(page, "account-delete");
   await pressButton(page, "Cancel");
 
-  await setOnline(page, false);
   await pressButton(page, "Back");
+  await captureScreen(page, "profile-free");
+
+  await openTab(page, "Free Play");
+  await getKnob(page, "Wave position").press("ArrowUp");
+  await openTab(page, "Profile");
+  const stalledRoute = stallNextRequest(page, "**/sync");
   await page.getByRole("switch", { name: "I already produce" }).click();
   await pressButton(page, /^Account,/);
+  await captureScreen(page, "account-pending");
+  await (await stalledRoute).fulfill({ status: 500, headers: CORS_HEADERS });
+  await captureScreen(page, "account-sync-delayed");
+  await setOnline(page, false);
   await captureScreen(page, "account-offline-pending");
   await pressButton(page, /^Sign out/);
   await captureScreen(page, "account-sign-out");
