@@ -107,6 +107,8 @@ test("account", async ({ page }) => {
   await captureScreen(page, "account-sync-delayed");
   await setOnline(page, false);
   await captureScreen(page, "account-offline-pending");
+  await pressButton(page, "Sync now");
+  await captureScreen(page, "account-still-offline");
   await pressButton(page, /^Sign out/);
   await captureScreen(page, "account-sign-out");
   await pressButton(page, "Sync and sign out");

@@ -1,22 +1,32 @@
 import { View } from "react-native";
 
 import { Button } from "@/src/components/ui/Button";
+import { ErrorMessage } from "@/src/components/ui/ErrorMessage";
 import { formatCount } from "@/src/components/ui/formatting";
 import { IconCircle } from "@/src/components/ui/IconCircle";
 import { Row } from "@/src/components/ui/Row";
 import { COLORS } from "@/src/components/ui/tokens";
 import { useRequest } from "@/src/hooks/useRequest";
 import { useSyncStatus } from "@/src/hooks/useSyncStatus";
+import type { SyncStatus } from "@/src/stores/sync/syncStatus";
 
 import { useSyncText } from "./useSyncText";
 
+/** A failed "Sync now" leaves the status as it was, so it needs an answer of its own. */
+const FAILURE_MESSAGES: Partial<Record<SyncStatus, string>> = {
+  offline: "Still offline. Check your connection.",
+  failed: "That didn't work either. Try again in a moment.",
+};
+
 export function SyncCard() {
-  const { rejectedCount, syncNow } = useSyncStatus();
+  const { status, rejectedCount, syncNow } = useSyncStatus();
   const { icon, summary, detail } = useSyncText();
   const sync = useRequest(syncNow);
+  const hasTried = sync.isSuccess || sync.isError;
+  const failureMessage = hasTried ? FAILURE_MESSAGES[status] : undefined;
 
   return (
-    <View className="rounded-card bg-surface px-4 pb-4 pt-1">
+    <View className="gap-1 rounded-card bg-surface px-4 pb-4 pt-1">
       <Row title={summary} subtitle={detail} leading={<IconCircle icon={icon} />} />
       {rejectedCount > 0 && (
         <Row
@@ -26,6 +36,7 @@ export function SyncCard() {
           leading={<IconCircle icon="exclamation" color={COLORS.white} backgroundColor={COLORS.error} />}
         />
       )}
+      {failureMessage !== undefined && <ErrorMessage message={failureMessage} />}
       <Button
         label="Sync now"
         variant="secondary"

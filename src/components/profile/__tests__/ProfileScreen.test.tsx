@@ -204,6 +204,14 @@ describe("the account", () => {
     expect(screen.getByText(/^1 change is saved on this phone\. We'll sync when/)).toBeOnTheScreen();
   });
 
+  it("says that it is still offline after Sync now", async () => {
+    await renderAccount({ isOnline: false });
+
+    await pressButton("Sync now");
+
+    expect(await screen.findByText("Still offline. Check your connection.")).toBeOnTheScreen();
+  });
+
   it("counts the records that the server rejected", async () => {
     await renderSignedIn({ presets: ["A patch name that is longer than the server's limit"] });
 
