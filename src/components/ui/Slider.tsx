@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { View, type AccessibilityActionEvent, type NativeSyntheticEvent } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { clamp } from "@/domain/math";
@@ -10,6 +10,18 @@ const THUMB_DIAMETER = 26;
 /** A drag that moves this far vertically first belongs to the scroll view. */
 const DRAG_THRESHOLD = 8;
 const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+
+/** Steps for each accessibility action and hardware key. */
+const STEP_DELTAS: Record<string, number> = {
+  increment: 1,
+  decrement: -1,
+  ArrowUp: 1,
+  ArrowRight: 1,
+  ArrowDown: -1,
+  ArrowLeft: -1,
+  End: Infinity,
+  Home: -Infinity,
+};
 
 type SliderProps = {
   label: string;
@@ -38,6 +50,19 @@ export function Slider({ label, value, valueText, maxValue, stepSize, onChange }
     changeValue((maxValue * (x - THUMB_DIAMETER / 2)) / travel);
   }
 
+  const inputHandlers = {
+    onAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
+      const stepDelta = STEP_DELTAS[actionName];
+      if (stepDelta) changeValue(value + stepDelta * stepSize);
+    },
+    onKeyDown(event: NativeSyntheticEvent<{ key: string }>) {
+      const stepDelta = STEP_DELTAS[event.nativeEvent.key];
+      if (!stepDelta) return;
+      event.preventDefault();
+      changeValue(value + stepDelta * stepSize);
+    },
+  };
+
   const gesture = Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
@@ -58,9 +83,8 @@ export function Slider({ label, value, valueText, maxValue, stepSize, onChange }
         aria-valuenow={value}
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          changeValue(nativeEvent.actionName === "increment" ? value + stepSize : value - stepSize)
-        }
+        tabIndex={0}
+        {...inputHandlers}
         collapsable={false}
         onLayout={updateSize}
         className="h-11 justify-center"
