@@ -13,7 +13,7 @@ import { KNOB_DIAMETERS, type ControlProps } from "../controlProps";
 import { usePatchDrag, type DragHandlers } from "../usePatchDrag";
 import { AdjustableDial } from "./AdjustableDial";
 import { createKnobDrag } from "./knobDrag";
-import { ValueBubble } from "./ValueBubble";
+import { getBubbleRise, ValueBubble } from "./ValueBubble";
 
 const DOUBLE_TAP_MAX_DELAY_MS = 300;
 
@@ -24,7 +24,7 @@ export function Knob({ isLabelBeside = false, ...props }: KnobProps) {
   const { store, controlId, size = "medium", label, hint, isHighlighted } = props;
   const isDisabled = useStore(store, ({ patch }) => props.isDisabled || !canSetControl(patch, controlId));
   const [isDragging, setIsDragging] = useState(false);
-  const fingerY = useSharedValue(0);
+  const bubbleRise = useSharedValue(0);
 
   const dragHandlers = useMemo((): DragHandlers => {
     const drag = createKnobDrag(store, controlId);
@@ -33,14 +33,14 @@ export function Knob({ isLabelBeside = false, ...props }: KnobProps) {
       onActiveChange: setIsDragging,
       onBegin({ y }) {
         drag.readPosition();
-        fingerY.set(y);
+        bubbleRise.set(getBubbleRise(y));
       },
       onChange({ changeY, translationX, y }) {
         drag.moveFinger(changeY, translationX);
-        fingerY.set(y);
+        bubbleRise.set(getBubbleRise(y));
       },
     };
-  }, [store, controlId, fingerY]);
+  }, [store, controlId, bubbleRise]);
 
   const dragGesture = usePatchDrag(store, dragHandlers).enabled(!isDisabled);
   const resetGesture = Gesture.Tap()
@@ -69,7 +69,7 @@ export function Knob({ isLabelBeside = false, ...props }: KnobProps) {
             hint={hint}
             isDisabled={isDisabled}
           />
-          {isDragging && <ValueBubble store={store} controlId={controlId} fingerY={fingerY} />}
+          {isDragging && <ValueBubble store={store} controlId={controlId} rise={bubbleRise} />}
         </View>
       </GestureDetector>
       <ControlLabel

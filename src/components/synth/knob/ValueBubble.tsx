@@ -1,21 +1,27 @@
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from "react-native-reanimated";
 
-import { COLORS } from "../../ui/tokens";
+import { COLORS, MOTION_MS } from "../../ui/tokens";
 import { ValueText } from "../ControlLabel";
 import type { ControlProps } from "../controlProps";
 
 const FINGERTIP_RADIUS = 28;
+/** The bubble rises in steps of this height, because a number that keeps moving is hard to read. */
+const RISE_STEP = 40;
+
+/** Returns how far the bubble rises for a finger at `fingerY` from the top of the dial. */
+export function getBubbleRise(fingerY: number): number {
+  return Math.max(0, RISE_STEP * Math.ceil((FINGERTIP_RADIUS - fingerY) / RISE_STEP));
+}
 
 type ValueBubbleProps = Pick<ControlProps, "store" | "controlId"> & {
-  /** From the top of the dial. */
-  fingerY: SharedValue<number>;
+  rise: SharedValue<number>;
 };
 
 /** Shows the value above the dial, and rises with the finger so that the hand never covers it. */
-export function ValueBubble({ store, controlId, fingerY }: ValueBubbleProps) {
+export function ValueBubble({ store, controlId, rise }: ValueBubbleProps) {
   const offsetStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: Math.min(0, fingerY.get() - FINGERTIP_RADIUS) }],
+    transform: [{ translateY: withTiming(-rise.get(), { duration: MOTION_MS.fast }) }],
   }));
 
   return (
