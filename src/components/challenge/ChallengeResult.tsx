@@ -1,3 +1,5 @@
+import { useStore } from "zustand";
+
 import { getCompareOrder } from "@/domain/patch-match/comparison";
 import { PlotSlot } from "@/src/components/player/PlotSlot";
 import { ResultPanel, type ResultNote } from "@/src/components/player/ResultPanel";
@@ -34,7 +36,7 @@ export function ChallengeResult({
   const maxRowsBesidePlot = MAX_ROWS_BESIDE_PLOT[useScaledScreenSize()];
   const sounds = useMatchSounds(challenge, { initialSound: "attempt", unheardSounds: [] });
 
-  const attemptPatch = store.getState().patch;
+  const attemptPatch = useStore(store, ({ patch }) => patch);
   const changedIds = getCompareOrder(step, attemptPatch);
   const controlIds = step.controls.filter((controlId) => changedIds.includes(controlId));
   const passTitle = tryNumber === 1 ? "A match, first try" : "That's a match";

@@ -1,16 +1,20 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { runIdleCallbacks } from "@/test/fakes/idleCallbacks";
-import { advanceTimers, openTab, renderApp } from "@/test/renderApp";
+import { advanceTimers, openTab, pressButton, renderApp } from "@/test/renderApp";
 
 const HIDDEN_TAB_COUNT = 4;
 
-async function renderIdleApp() {
-  const services = await renderApp("newGuest");
+async function waitUntilIdle() {
   for (let tabIndex = 0; tabIndex < HIDDEN_TAB_COUNT; tabIndex++) {
     act(runIdleCallbacks);
     await advanceTimers();
   }
+}
+
+async function renderIdleApp() {
+  const services = await renderApp("newGuest");
+  await waitUntilIdle();
   return services;
 }
 
@@ -44,4 +48,33 @@ it("opens a preloaded tab", async () => {
   await openTab("Free Play");
 
   expect(screen.getByRole("switch", { name: "Riff" })).toBeOnTheScreen();
+});
+
+describe("in Free Play", () => {
+  async function renderIdleFreePlay() {
+    await renderApp({ presets: 1 });
+    await openTab("Free Play");
+    await waitUntilIdle();
+  }
+
+  it("mounts no other tab", async () => {
+    await renderIdleFreePlay();
+
+    expect(screen.queryByText("Daily Patch", { includeHiddenElements: true })).toBeNull();
+  });
+
+  it("mounts My Patches", async () => {
+    await renderIdleFreePlay();
+
+    expect(screen.getByText("My Patches", { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it("opens the preloaded My Patches, and goes back from it", async () => {
+    await renderIdleFreePlay();
+    await pressButton(/Open My Patches$/);
+
+    await pressButton("Back");
+
+    expect(screen.getByRole("switch", { name: "Riff" })).toBeOnTheScreen();
+  });
 });
