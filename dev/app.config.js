@@ -10,6 +10,6 @@ module.exports = {
   platforms: [...appConfig.platforms, "web"],
   icon,
   android: { package: appConfig.android.package },
-  web: { bundler: "metro", output: "single", favicon: icon },
+  web: { bundler: "metro", output: "single", favicon: path.resolve(__dirname, icon) },
   plugins: [],
 };
