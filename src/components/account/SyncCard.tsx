@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/src/components/ui/Button";
@@ -21,9 +22,14 @@ const FAILURE_MESSAGES: Partial<Record<SyncStatus, string>> = {
 export function SyncCard() {
   const { status, rejectedCount, syncNow } = useSyncStatus();
   const { icon, summary, detail } = useSyncText();
-  const sync = useRequest(syncNow);
-  const hasTried = sync.isSuccess || sync.isError;
+  const { mutate, reset, isPending, isIdle } = useRequest(syncNow);
+  const hasTried = !isIdle && !isPending;
   const failureMessage = hasTried ? FAILURE_MESSAGES[status] : undefined;
+
+  // A later failure in the background is no answer to this tap.
+  useEffect(() => {
+    if (hasTried && status === "synced") reset();
+  }, [hasTried, status, reset]);
 
   return (
     <View className="gap-1 rounded-card bg-surface px-4 pb-4 pt-1">
@@ -37,13 +43,7 @@ export function SyncCard() {
         />
       )}
       {failureMessage !== undefined && <ErrorMessage message={failureMessage} />}
-      <Button
-        label="Sync now"
-        variant="secondary"
-        isBusy={sync.isPending}
-        onPress={sync.mutate}
-        className="mt-1"
-      />
+      <Button label="Sync now" variant="secondary" isBusy={isPending} onPress={mutate} className="mt-1" />
     </View>
   );
 }

@@ -212,6 +212,18 @@ describe("the account", () => {
     expect(await screen.findByText("Still offline. Check your connection.")).toBeOnTheScreen();
   });
 
+  it("does not say that it is still offline after a Sync now that worked", async () => {
+    const { network } = await renderAccount();
+    await pressButton("Sync now");
+    await advanceTimers(1000);
+
+    act(() => network.setOnline(false));
+    await advanceTimers(1000);
+
+    expect(screen.getByText("Offline")).toBeOnTheScreen();
+    expect(screen.queryByText(/^Still offline/)).toBeNull();
+  });
+
   it("counts the records that the server rejected", async () => {
     await renderSignedIn({ presets: ["A patch name that is longer than the server's limit"] });
 
