@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-const COMPACT_MAX_HEIGHT = 700;
+export const COMPACT_MAX_HEIGHT = 700;
 
 /** True on short phones, where plots and knobs shrink so that the main action stays in view. */
 export function useIsCompactScreen(): boolean {

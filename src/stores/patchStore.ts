@@ -29,8 +29,8 @@ export type PatchStore = StoreApi<PatchState>;
 export type ControlListener = (patch: PatchParams, controlId: ControlId) => void;
 
 /**
- * Holds the patch of one editor. Each control subscribes to its own value, so a drag renders only that knob and the
- * plot. `onControlChange` runs before any subscriber, so the engine never waits for a render.
+ * Holds the patch of one editor. Each control subscribes to its own value, so a drag renders only that knob's
+ * texts. `onControlChange` runs before any subscriber, so the engine never waits for a render.
  */
 export function createPatchStore(startPatch: PatchParams, onControlChange: ControlListener): PatchStore {
   let labelTimer: ReturnType<typeof setTimeout> | undefined;

@@ -10,9 +10,9 @@ import { StepHeading } from "@/src/components/player/StepHeading";
 import { StepKeyboard } from "@/src/components/player/StepKeyboard";
 import { StepFooter, StepLayout } from "@/src/components/player/StepLayout";
 import { TransportChips } from "@/src/components/player/TransportChips";
-import { useScaledScreenSize } from "@/src/components/player/useScaledScreenSize";
 import { Button } from "@/src/components/ui/Button";
 import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
+import { useScaledScreenSize } from "@/src/hooks/useScaledScreenSize";
 
 import { ControlDescription } from "./ControlDescription";
 import { ControlPanel } from "./ControlPanel";

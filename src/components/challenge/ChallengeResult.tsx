@@ -9,8 +9,8 @@ import { StepKeyboard } from "@/src/components/player/StepKeyboard";
 import { StepLayout } from "@/src/components/player/StepLayout";
 import { getStepPlotKind } from "@/src/components/player/stepPlot";
 import { TransportChips } from "@/src/components/player/TransportChips";
-import { useScaledScreenSize } from "@/src/components/player/useScaledScreenSize";
 import { Plot } from "@/src/components/synth/plots/Plot";
+import { useScaledScreenSize } from "@/src/hooks/useScaledScreenSize";
 
 import type { TryResult } from "./FeedbackNotice";
 import { MATCH_SOUNDS, useMatchSounds, type Challenge } from "./useMatchSounds";

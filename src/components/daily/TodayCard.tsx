@@ -22,7 +22,7 @@ import { createDailyDrawing } from "./dailyDrawing";
 
 /** The drawing gets the height that the rest of the screen leaves, so that the button stays in view. */
 const HEIGHT_AROUND_DRAWING = 670;
-/** Below this height, relative to the system's text size, the button needs the drawing's place. */
+/** Below this height, relative to the system's text size, the button needs the drawing's height. */
 const MIN_HEIGHT_FOR_DRAWING = 500;
 
 function MatchedText() {

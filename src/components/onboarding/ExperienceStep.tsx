@@ -2,7 +2,6 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { EXPERIENCE_LEVELS, type ExperienceLevel } from "@/domain/sync/records";
-import { useScaledScreenSize } from "@/src/components/player/useScaledScreenSize";
 import { Button } from "@/src/components/ui/Button";
 import { sampleSine } from "@/src/components/ui/line-art/curves";
 import type { Drawing } from "@/src/components/ui/line-art/drawing";
@@ -13,6 +12,7 @@ import { RadioCard } from "@/src/components/ui/RadioCard";
 import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { COLORS, getActPalette, type Palette } from "@/src/components/ui/tokens";
+import { useScaledScreenSize } from "@/src/hooks/useScaledScreenSize";
 
 import { OnboardingHeader } from "./OnboardingHeader";
 import type { OnboardingStepProps } from "./onboardingRoutes";

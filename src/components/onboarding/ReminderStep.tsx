@@ -2,7 +2,6 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { Notice } from "@/src/components/playback/Notice";
-import { useScaledScreenSize } from "@/src/components/player/useScaledScreenSize";
 import { formatReminderTime } from "@/src/components/reminder/reminderTime";
 import { TimePicker } from "@/src/components/reminder/TimePicker";
 import { Button } from "@/src/components/ui/Button";
@@ -13,6 +12,7 @@ import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { BRAND_PALETTE, COLORS } from "@/src/components/ui/tokens";
 import { useReminder, useReminderActions } from "@/src/hooks/useReminder";
+import { useScaledScreenSize } from "@/src/hooks/useScaledScreenSize";
 import { REMINDER_TEXT } from "@/src/services/push/pushService";
 
 import { OnboardingHeader } from "./OnboardingHeader";

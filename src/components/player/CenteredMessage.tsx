@@ -2,8 +2,7 @@ import { View } from "react-native";
 
 import { Text } from "@/src/components/ui/Text";
 import { COLORS } from "@/src/components/ui/tokens";
-
-import { useScaledScreenSize } from "./useScaledScreenSize";
+import { useScaledScreenSize } from "@/src/hooks/useScaledScreenSize";
 
 export function CenteredMessage({ title, message }: { title: string; message: string }) {
   return (

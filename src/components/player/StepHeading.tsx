@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 
 import type { Step } from "@/domain/course/steps";
@@ -8,10 +7,10 @@ import { usePalette } from "@/src/components/ui/palette";
 import { Text } from "@/src/components/ui/Text";
 import { COLORS } from "@/src/components/ui/tokens";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useScaledScreenSize } from "@/src/hooks/useScaledScreenSize";
 
 import { Caption } from "./Caption";
 import { NarrationControls } from "./NarrationControls";
-import { useScaledScreenSize } from "./useScaledScreenSize";
 
 const TITLE_VARIANTS = { compact: "heading", regular: "title", large: "display" } as const;
 
@@ -23,12 +22,7 @@ type StepHeadingProps = {
   isDense?: boolean;
 };
 
-export const StepHeading = memo(function StepHeading({
-  step,
-  overline,
-  caption,
-  isDense = false,
-}: StepHeadingProps) {
+export function StepHeading({ step, overline, caption, isDense = false }: StepHeadingProps) {
   const palette = usePalette();
   const screenSize = useScaledScreenSize();
   const maxLabelScale = useMaxLabelScale();
@@ -56,4 +50,4 @@ export const StepHeading = memo(function StepHeading({
       </View>
     </Entrance>
   );
-});
+}

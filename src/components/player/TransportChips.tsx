@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 
 import { Chip } from "@/src/components/ui/Chip";
@@ -9,10 +8,7 @@ import type { StepPlayback } from "./useStepPlayback";
 
 type TransportChipsProps = { stepPlayback: StepPlayback; hasKeyboard?: boolean };
 
-export const TransportChips = memo(function TransportChips({
-  stepPlayback,
-  hasKeyboard = false,
-}: TransportChipsProps) {
+export function TransportChips({ stepPlayback, hasKeyboard = false }: TransportChipsProps) {
   const { isKeyboardOn, setKeyboardOn, playSound } = stepPlayback;
   const { hasBacking, stopSequence } = usePlayback();
   const isPlaying = useIsSequencePlaying();
@@ -55,4 +51,4 @@ export const TransportChips = memo(function TransportChips({
       )}
     </View>
   );
-});
+}

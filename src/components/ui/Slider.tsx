@@ -1,27 +1,16 @@
-import { View, type AccessibilityActionEvent, type NativeSyntheticEvent } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { clamp } from "@/domain/math";
 import { useLayoutSize } from "@/src/hooks/useLayoutSize";
 
 import { playHaptic } from "./haptics";
+import { createStepHandlers } from "./stepHandlers";
 
 const THUMB_DIAMETER = 26;
 /** A drag that moves this far vertically first belongs to the scroll view. */
 const DRAG_THRESHOLD = 8;
 const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
-
-/** Steps for each accessibility action and hardware key. */
-const STEP_DELTAS: Record<string, number> = {
-  increment: 1,
-  decrement: -1,
-  ArrowUp: 1,
-  ArrowRight: 1,
-  ArrowDown: -1,
-  ArrowLeft: -1,
-  End: Infinity,
-  Home: -Infinity,
-};
 
 type SliderProps = {
   label: string;
@@ -50,18 +39,7 @@ export function Slider({ label, value, valueText, maxValue, stepSize, onChange }
     changeValue((maxValue * (x - THUMB_DIAMETER / 2)) / travel);
   }
 
-  const inputHandlers = {
-    onAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
-      const stepDelta = STEP_DELTAS[actionName];
-      if (stepDelta) changeValue(value + stepDelta * stepSize);
-    },
-    onKeyDown(event: NativeSyntheticEvent<{ key: string }>) {
-      const stepDelta = STEP_DELTAS[event.nativeEvent.key];
-      if (!stepDelta) return;
-      event.preventDefault();
-      changeValue(value + stepDelta * stepSize);
-    },
-  };
+  const stepHandlers = createStepHandlers((stepDelta) => changeValue(value + stepDelta * stepSize));
 
   const gesture = Gesture.Race(
     Gesture.Pan()
@@ -84,7 +62,7 @@ export function Slider({ label, value, valueText, maxValue, stepSize, onChange }
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         tabIndex={0}
-        {...inputHandlers}
+        {...stepHandlers}
         collapsable={false}
         onLayout={updateSize}
         className="h-11 justify-center"

@@ -2,13 +2,13 @@ import { View } from "react-native";
 
 import { LegalLinks } from "@/src/components/legal/LegalLinks";
 import { Notice } from "@/src/components/playback/Notice";
-import { useScaledScreenSize } from "@/src/components/player/useScaledScreenSize";
 import { SignInOptions } from "@/src/components/sign-in/SignInOptions";
 import { Button } from "@/src/components/ui/Button";
 import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { BRAND_PALETTE, COLORS } from "@/src/components/ui/tokens";
 import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
+import { useScaledScreenSize } from "@/src/hooks/useScaledScreenSize";
 import { useSession, useSessionActions } from "@/src/hooks/useSession";
 
 import { WelcomeWave } from "./WelcomeWave";

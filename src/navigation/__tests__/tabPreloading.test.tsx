@@ -5,7 +5,7 @@ import { advanceTimers, openTab, pressButton, renderApp } from "@/test/renderApp
 
 const HIDDEN_TAB_COUNT = 4;
 
-async function waitUntilIdle() {
+async function flushIdleCallbacks() {
   for (let tabIndex = 0; tabIndex < HIDDEN_TAB_COUNT; tabIndex++) {
     act(runIdleCallbacks);
     await advanceTimers();
@@ -14,7 +14,7 @@ async function waitUntilIdle() {
 
 async function renderIdleApp() {
   const services = await renderApp("newGuest");
-  await waitUntilIdle();
+  await flushIdleCallbacks();
   return services;
 }
 
@@ -54,7 +54,7 @@ describe("in Free Play", () => {
   async function renderIdleFreePlay() {
     await renderApp({ presets: 1 });
     await openTab("Free Play");
-    await waitUntilIdle();
+    await flushIdleCallbacks();
   }
 
   it("mounts no other tab", async () => {

@@ -1,10 +1,11 @@
-import { View, type AccessibilityActionEvent, type NativeSyntheticEvent } from "react-native";
+import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { getControlDefinition } from "@/domain/synth/controls";
 import { formatControlValue } from "@/domain/synth/formatting";
 import { getKnobPosition } from "@/domain/synth/knobPositions";
 
+import { createStepHandlers } from "../../ui/stepHandlers";
 import type { ControlProps } from "../controlProps";
 import { KnobDial } from "./KnobDial";
 import { stepKnob } from "./knobDrag";
@@ -14,20 +15,6 @@ const ACCESSIBILITY_ACTIONS = [
   { name: "decrement" },
   { name: "reset", label: "Reset" },
 ];
-
-/** Steps for each accessibility action and hardware key. */
-const STEP_DELTAS: Record<string, number> = {
-  increment: 1,
-  decrement: -1,
-  ArrowUp: 1,
-  ArrowRight: 1,
-  ArrowDown: -1,
-  ArrowLeft: -1,
-  PageUp: 4,
-  PageDown: -4,
-  End: Infinity,
-  Home: -Infinity,
-};
 
 type AdjustableDialProps = Pick<ControlProps, "store" | "controlId" | "hint" | "isDisabled"> & {
   diameter: number;
@@ -41,19 +28,10 @@ export function AdjustableDial({ store, controlId, diameter, hint, isDisabled }:
     Math.round(100 * getKnobPosition(labelPatch, controlId)),
   );
 
-  const inputHandlers = {
-    onAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
-      const stepDelta = STEP_DELTAS[actionName];
-      if (stepDelta) stepKnob(store, controlId, stepDelta);
-      if (actionName === "reset") store.getState().resetControl(controlId);
-    },
-    onKeyDown(event: NativeSyntheticEvent<{ key: string }>) {
-      const stepDelta = STEP_DELTAS[event.nativeEvent.key];
-      if (!stepDelta) return;
-      event.preventDefault();
-      stepKnob(store, controlId, stepDelta);
-    },
-  };
+  const stepHandlers = createStepHandlers(
+    (stepDelta) => stepKnob(store, controlId, stepDelta),
+    () => store.getState().resetControl(controlId),
+  );
 
   return (
     <View
@@ -70,7 +48,7 @@ export function AdjustableDial({ store, controlId, diameter, hint, isDisabled }:
       aria-valuetext={valueText}
       tabIndex={0}
       style={{ width: diameter, height: diameter }}
-      {...(!isDisabled && inputHandlers)}
+      {...(!isDisabled && stepHandlers)}
     >
       <KnobDial store={store} controlId={controlId} hint={hint} diameter={diameter} />
     </View>

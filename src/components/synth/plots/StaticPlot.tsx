@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
@@ -50,7 +49,7 @@ type StaticPlotProps = Size & {
 };
 
 /** A small drawing of what one control does in a patch. Like `LineArt`, it scales to the width of its parent. */
-export const StaticPlot = memo(function StaticPlot(props: StaticPlotProps) {
+export function StaticPlot(props: StaticPlotProps) {
   const { patch, controlId, kind = "scope", width, height, color = COLORS.accent } = props;
   const isFilterCurve = controlId ? FILTER_CURVE_CONTROL_IDS.includes(controlId) : kind === "filter";
 
@@ -66,4 +65,4 @@ export const StaticPlot = memo(function StaticPlot(props: StaticPlotProps) {
       />
     </View>
   );
-});
+}
