@@ -36,7 +36,7 @@ function createRounds(skillId: string, thresholds: (number | null)[]): DrillRoun
     correctCount: 8,
     questionCount: 10,
     nextDifficulty: 0.4,
-    trialHistory: [0.5, 1, 0.4, 1, 0.35, 1, 0.3, 1, 0.25, 0],
+    trialHistory: [1, 1, 0.8, 1, 0.6, 1, 0.6, 1, 0.5, 1, 0.5, 1, 0.4, 1, 0.4, 1, 0.3, 1, 0.3, 0],
     completedAt: formatTimestamp(Date.now() - (thresholds.length - index) * HOUR_MS),
   }));
 }

@@ -103,7 +103,11 @@ test("account", async ({ page }) => {
   await page.getByRole("switch", { name: "I already produce" }).click();
   await pressButton(page, /^Account,/);
   await captureScreen(page, "account-pending");
-  await (await stalledRoute).fulfill({ status: 500, headers: CORS_HEADERS });
+  const failRequest = (route: Route) => route.fulfill({ status: 500, headers: CORS_HEADERS });
+  const route = await stalledRoute;
+  // The app retries after two seconds, which a capture can outlast.
+  await page.route("**/sync", failRequest);
+  await failRequest(route);
   await captureScreen(page, "account-sync-delayed");
   await setOnline(page, false);
   await captureScreen(page, "account-offline-pending");
