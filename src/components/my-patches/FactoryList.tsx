@@ -3,8 +3,7 @@ import type { Sound } from "@/src/stores/free-play/freePlayEditor";
 
 import { searchItems } from "./searchItems";
 import { SoundList } from "./SoundList";
-import { SoundRow } from "./SoundRow";
-import type { Preview } from "./usePreview";
+import { SoundRow, type ListRowProps } from "./SoundRow";
 import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
 import { COLORS, getActPalette, type Palette } from "../ui/tokens";
@@ -22,11 +21,8 @@ function getSearchText({ name, category, description }: FactoryPreset): string {
   return `${name} ${CATEGORIES[category].title} ${description}`;
 }
 
-type FactoryRowProps = {
+type FactoryRowProps = ListRowProps & {
   preset: FactoryPreset;
-  preview: Preview;
-  isFirst: boolean;
-  isLast: boolean;
   onOpen: (sound: Sound) => void;
 };
 

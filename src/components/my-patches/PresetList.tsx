@@ -5,8 +5,7 @@ import type { StoredPreset } from "@/src/storage/presetRepository";
 import { formatEditDate } from "./formatEditDate";
 import { searchItems } from "./searchItems";
 import { SoundList } from "./SoundList";
-import { SoundRow } from "./SoundRow";
-import type { Preview } from "./usePreview";
+import { SoundRow, type ListRowProps } from "./SoundRow";
 import { getPresetSound } from "../free-play/presets/useOpenFlow";
 import { IconButton } from "../ui/IconButton";
 import { ACT_PALETTES, COLORS, getActPalette, type Palette } from "../ui/tokens";
@@ -24,11 +23,8 @@ function getSearchText(preset: StoredPreset): string {
   return preset.origin === "checkpoint" ? `${preset.name} Checkpoint ${getActTag(preset)}` : preset.name;
 }
 
-type PresetRowProps = {
+type PresetRowProps = ListRowProps & {
   preset: StoredPreset;
-  preview: Preview;
-  isFirst: boolean;
-  isLast: boolean;
   onOpenMenu: (preset: StoredPreset) => void;
 };
 

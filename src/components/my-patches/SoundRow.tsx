@@ -11,7 +11,15 @@ import { Text } from "../ui/Text";
 import { COLORS, type Palette } from "../ui/tokens";
 import { Touchable } from "../ui/Touchable";
 
-type SoundRowProps = {
+/** What a list passes to each of its rows. */
+export type ListRowProps = {
+  preview: Preview;
+  /** The first and last rows of a group round the corners of its card. */
+  isFirst: boolean;
+  isLast: boolean;
+};
+
+type SoundRowProps = ListRowProps & {
   soundId: string;
   name: string;
   /** Parsing a stored patch takes time, so the row first appears without it. */
@@ -19,10 +27,6 @@ type SoundRowProps = {
   subtitle: string;
   tag?: string;
   palette: Palette;
-  preview: Preview;
-  /** The first and last rows of a group round the corners of its card. */
-  isFirst: boolean;
-  isLast: boolean;
   trailing: ReactNode;
 };
 
