@@ -34,7 +34,7 @@ export function ModuleScreen({ route }: RootScreenProps<"Module">) {
         nextItem && <ModuleAction courseModule={courseModule} nextItem={nextItem} onOpenItem={openItem} />
       }
     >
-      <ScrollView bounces={false}>
+      <ScrollView bounces={false} contentContainerClassName="grow">
         <ModuleHeader courseModule={courseModule} />
         <View className={`${CONTENT_COLUMN_CLASSES} gap-3 py-4`}>
           {nextItem && getModuleState(moduleId) === "orderLocked" && (

@@ -34,12 +34,15 @@ const LEVEL_OPTIONS: Record<ExperienceLevel, LevelOption> = {
   },
 };
 
+const ART_HEIGHTS = { regular: 80, large: 160 };
+
 type LevelCardProps = { option: LevelOption; isSelected: boolean; onSelect: () => void };
 
 function LevelCard({ option: { title, description, drawing, palette }, ...radioProps }: LevelCardProps) {
-  const illustration = useScaledScreenSize() !== "compact" && (
+  const screenSize = useScaledScreenSize();
+  const illustration = screenSize !== "compact" && (
     <View className="rounded-xl p-6" style={{ backgroundColor: palette.tint }}>
-      <LineArt drawing={drawing} width={282} height={80} color={palette.base} />
+      <LineArt drawing={drawing} width={282} height={ART_HEIGHTS[screenSize]} color={palette.base} />
     </View>
   );
 

@@ -18,14 +18,30 @@ import { REMINDER_TEXT } from "@/src/services/push/pushService";
 import { OnboardingHeader } from "./OnboardingHeader";
 import type { OnboardingStepProps } from "./onboardingRoutes";
 
-/** The reminder as it will arrive, on a stack of earlier ones. */
+const CLOCK_STYLE = { fontSize: 88, lineHeight: 104, letterSpacing: -2 };
+
+/** The reminder as it will arrive, on a stack of earlier ones. A tablet has room for a whole lock screen. */
 function NotificationPreview({ time }: { time: string }) {
+  const isLarge = useScaledScreenSize() === "large";
+
   return (
     <View
       aria-hidden
-      className="max-h-72 grow justify-center rounded-card px-4 py-5"
+      className={`grow justify-center rounded-card py-5 ${isLarge ? "px-16" : "max-h-72 px-4"}`}
       style={{ backgroundColor: BRAND_PALETTE.tint }}
     >
+      {isLarge && (
+        <Text
+          variant="display"
+          color={BRAND_PALETTE.shade}
+          isTabular
+          maxFontSizeMultiplier={1}
+          className="mb-8 text-center"
+          style={CLOCK_STYLE}
+        >
+          {formatReminderTime(time)}
+        </Text>
+      )}
       <Card className="flex-row items-center gap-3">
         <IconCircle icon="bell" color={COLORS.accent} backgroundColor={COLORS.brand} />
         <View className="flex-1">

@@ -11,8 +11,8 @@ import { PageHeading } from "@/src/components/ui/PageHeading";
 import { Screen } from "@/src/components/ui/Screen";
 import { COLORS } from "@/src/components/ui/tokens";
 import { loadSequence } from "@/src/data/course/loadContent";
-import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 import { useIsSequencePlaying, usePlayback } from "@/src/hooks/usePlayback";
+import { useScaledScreenSize } from "@/src/hooks/useScaledScreenSize";
 import { useSessionActions } from "@/src/hooks/useSession";
 
 import { OnboardingHeader } from "./OnboardingHeader";
@@ -22,11 +22,12 @@ import { SoundHelpSheet } from "./SoundHelpSheet";
 /** A softened saw, whose harmonics carry on a phone's speaker. */
 const TEST_TONE_PATCH = createPatch({ filter: { cutoffHz: 2400 }, ampEnv: { a: 0.01, r: 0.3 } });
 const TEST_TONE_SEQUENCE_ID = "act1-lead";
+const PLOT_HEIGHTS = { compact: 150, regular: 260, large: 560 };
 
 function SoundCheck({ onFinish }: { onFinish: () => void }) {
   const playback = usePlayback();
   const isPlaying = useIsSequencePlaying();
-  const isCompactScreen = useIsCompactScreen();
+  const plotHeight = PLOT_HEIGHTS[useScaledScreenSize()];
   const [hasPlayed, setHasPlayed] = useState(false);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
 
@@ -60,11 +61,7 @@ function SoundCheck({ onFinish }: { onFinish: () => void }) {
       </PageHeading>
       <PlaybackNotice />
       <View className="grow justify-center gap-3">
-        <Plot
-          kind={isPlaying ? "scope" : "wave"}
-          patch={TEST_TONE_PATCH}
-          height={isCompactScreen ? 150 : 260}
-        />
+        <Plot kind={isPlaying ? "scope" : "wave"} patch={TEST_TONE_PATCH} height={plotHeight} />
         <View className="min-h-11 items-center">
           {isPlaying && <Chip text="Stop" icon="stop" onPress={() => playback.stopSequence()} />}
           {hasPlayed && !isPlaying && <Chip text="Play again" icon="play" onPress={playTone} />}

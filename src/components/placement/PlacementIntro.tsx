@@ -1,20 +1,24 @@
 import { View } from "react-native";
 
 import { PLACEMENT_PASS_COUNT, PLACEMENT_QUESTION_COUNT } from "@/domain/drills/placement";
+import { Medallion } from "@/src/components/completion/Medallion";
 import { ModuleThumbnail } from "@/src/components/practice/ModuleThumbnail";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import type { IconName } from "@/src/components/ui/Icon";
 import { IconCircle } from "@/src/components/ui/IconCircle";
+import { getCheckpointDrawing } from "@/src/components/ui/line-art/drawings";
 import { NavigationBar } from "@/src/components/ui/NavigationBar";
 import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { COLORS, getActPalette } from "@/src/components/ui/tokens";
 import { getAct, getActModules } from "@/src/data/course/course";
+import { useScaledScreenSize } from "@/src/hooks/useScaledScreenSize";
 
 export function PlacementIntro({ actId, onStart }: { actId: number; onStart: () => void }) {
   const { title, checkpointName } = getAct(actId);
   const palette = getActPalette(actId);
+  const isLarge = useScaledScreenSize() === "large";
   const rules: { icon: IconName; text: string }[] = [
     { icon: "ear-listen", text: `${PLACEMENT_QUESTION_COUNT} questions, with no hearts at stake.` },
     { icon: "flag", text: `Get ${PLACEMENT_PASS_COUNT} right to open the ${checkpointName} checkpoint.` },
@@ -28,11 +32,16 @@ export function PlacementIntro({ actId, onStart }: { actId: number; onStart: () 
       header={<NavigationBar action="close" color={COLORS.white} />}
       footer={<Button label="Start the test" variant="light" onPress={onStart} />}
     >
+      {isLarge && (
+        <View className="grow justify-center">
+          <Medallion drawing={getCheckpointDrawing(actId)} diameter={176} />
+        </View>
+      )}
       <View className="gap-1">
         <Text variant="overline" color={palette.tint}>
           Act {actId} placement test
         </Text>
-        <Text variant="title" role="heading" color={COLORS.white}>
+        <Text variant={isLarge ? "display" : "title"} role="heading" color={COLORS.white}>
           Test out of {title}
         </Text>
       </View>
