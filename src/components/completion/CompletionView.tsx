@@ -21,6 +21,8 @@ import { RewardCard } from "./RewardCard";
 /** Estimated heights, from which the medallion takes the space that is left. */
 const TEXT_AND_BUTTONS_HEIGHT = 320;
 const CARD_HEIGHT = 100;
+/** With less free height than this, the medallion is left out. */
+const MIN_MEDALLION_DIAMETER = 72;
 
 type CompletionAction = { label: string; onPress: () => void };
 
@@ -75,7 +77,9 @@ export function CompletionView({
   return (
     <Screen palette={palette} isFullBleed footer={footer}>
       <View className="grow justify-center gap-3">
-        <Medallion drawing={drawing} diameter={clamp(0.7 * freeHeight, 72, 208)} />
+        {freeHeight >= MIN_MEDALLION_DIAMETER && (
+          <Medallion drawing={drawing} diameter={clamp(0.7 * freeHeight, MIN_MEDALLION_DIAMETER, 208)} />
+        )}
         <CenteredMessage title={title} message={message} />
         <Entrance fromOffsetY={16} delayMs={MOTION_MS.fast}>
           <View className="gap-3">

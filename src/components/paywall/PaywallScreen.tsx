@@ -102,7 +102,7 @@ export function PaywallScreen({ route }: RootScreenProps<"Paywall">) {
 
   return (
     <Screen palette={PRO_PALETTE} header={header} footer={footer}>
-      <View className={`-mb-3 grow justify-center ${isCompactScreen ? "gap-3" : "gap-5"}`}>
+      <View className={`-mb-3 grow justify-center ${isCompactScreen ? "gap-2" : "gap-5"}`}>
         <ActBars />
         <View className="gap-2.5">
           <Text variant={isCompactScreen ? "subheading" : "title"} role="heading">
