@@ -3,13 +3,14 @@ import { useWindowDimensions, View } from "react-native";
 import { isPatchChallenge } from "@/domain/course/steps";
 import { clamp } from "@/domain/math";
 import type { ControlId } from "@/domain/synth/patchParams";
+import { hasSeveralRows } from "@/src/components/player/controlRows";
 import { EditedPlot } from "@/src/components/player/EditedPlot";
 import { PlotSlot } from "@/src/components/player/PlotSlot";
 import { SoundSegments } from "@/src/components/player/SoundSegments";
 import { StepHeading } from "@/src/components/player/StepHeading";
 import { StepKeyboard } from "@/src/components/player/StepKeyboard";
 import { StepFooter, StepLayout } from "@/src/components/player/StepLayout";
-import { TransportChips } from "@/src/components/player/TransportChips";
+import { TransportBar, TransportChips } from "@/src/components/player/TransportChips";
 import { Button } from "@/src/components/ui/Button";
 import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 import { useScaledScreenSize } from "@/src/hooks/useScaledScreenSize";
@@ -60,17 +61,21 @@ export function ChallengeEditor({
   const isTargetUnheard = sounds.unheardSounds.includes("target");
   const hasHeardBoth = sounds.unheardSounds.length === 0;
 
-  const hasPlot = !(isCompactScreen && isPatchChallenge(step));
-  // Pages of controls fill a phone, so the caption moves from the heading to the target's panel.
-  const isCrowded = paging !== undefined && hasPlot && screenSize !== "large";
+  // Large text on a taller phone still leaves room for a plot above one row of controls.
+  const isShortOfHeight = isCompactScreen || (screenSize === "compact" && hasSeveralRows(step.controls));
+  const hasPlot = !(isShortOfHeight && isPatchChallenge(step));
+  const hasTransportBar = screenSize === "compact" && !isPatchChallenge(step);
+  // Pages of controls fill a phone, so the caption is small, and in the target's panel if there is one.
+  const isCrowded = paging !== undefined && screenSize !== "large";
+  const headingCaption = lastTry ? undefined : caption;
 
   const heading = isCrowded ? (
-    <OneLineHeading title={step.title} overline={overline} />
+    <OneLineHeading title={step.title} overline={overline} caption={hasPlot ? undefined : headingCaption} />
   ) : (
     <StepHeading
       step={step}
       overline={overline}
-      caption={lastTry ? undefined : caption}
+      caption={headingCaption}
       isDense={step.controls.length > 3}
     />
   );
@@ -89,28 +94,38 @@ export function ChallengeEditor({
       <EditedPlot step={step} store={store} visibleControlIds={paging?.currentPage.controlIds} />
     );
 
+  const checkButton = (
+    <Button
+      label="Check"
+      variant="light"
+      className={hasTransportBar ? "grow" : "flex-1"}
+      isDisabled={!hasHeardBoth}
+      onPress={onCheck}
+    />
+  );
+
   const footer = (
     <StepFooter>
       {lastTry && <FeedbackNotice {...lastTry} onHint={onHint} />}
       <StepKeyboard stepPlayback={stepPlayback} />
-      <View className="flex-row gap-3">
-        {isPatchChallenge(step) && (
-          <Button
-            label="Compare"
-            variant="shade"
-            className="flex-1"
-            isDisabled={!hasHeardBoth}
-            onPress={onCompare}
-          />
-        )}
-        <Button
-          label="Check"
-          variant="light"
-          className="flex-1"
-          isDisabled={!hasHeardBoth}
-          onPress={onCheck}
-        />
-      </View>
+      {hasTransportBar ? (
+        <TransportBar stepPlayback={stepPlayback} hasKeyboard={hasHeardBoth}>
+          {checkButton}
+        </TransportBar>
+      ) : (
+        <View className="flex-row gap-3">
+          {isPatchChallenge(step) && (
+            <Button
+              label="Compare"
+              variant="shade"
+              className="flex-1"
+              isDisabled={!hasHeardBoth}
+              onPress={onCompare}
+            />
+          )}
+          {checkButton}
+        </View>
+      )}
     </StepFooter>
   );
 
@@ -139,7 +154,7 @@ export function ChallengeEditor({
           initialControlId={lastTry?.feedback?.controlId ?? step.controls[0]}
         />
       )}
-      <TransportChips stepPlayback={stepPlayback} hasKeyboard={hasHeardBoth} />
+      {!hasTransportBar && <TransportChips stepPlayback={stepPlayback} hasKeyboard={hasHeardBoth} />}
     </StepLayout>
   );
 }

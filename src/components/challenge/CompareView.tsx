@@ -11,6 +11,9 @@ import { StepFooter, StepLayout } from "@/src/components/player/StepLayout";
 import { TransportChips } from "@/src/components/player/TransportChips";
 import { ControlGrid } from "@/src/components/synth/ControlGrid";
 import { Button } from "@/src/components/ui/Button";
+import { Text } from "@/src/components/ui/Text";
+import { COLORS } from "@/src/components/ui/tokens";
+import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 
 import { ListeningPanel } from "./ListeningPanel";
 import { MATCH_SOUNDS, useMatchSounds, type Challenge, type MatchSound } from "./useMatchSounds";
@@ -45,6 +48,8 @@ export function CompareView({
     isolatedControlId: controlId,
   });
   const isLastControl = controlIndex === controlCount - 1;
+  const isCompactScreen = useIsCompactScreen();
+  const soundDescription = SOUND_DESCRIPTIONS[sounds.selectedSound];
 
   const footer = (
     <StepFooter>
@@ -80,9 +85,15 @@ export function CompareView({
       stickyContent={<SoundSegments sounds={sounds} labeledSounds={MATCH_SOUNDS} />}
       footer={footer}
     >
-      <PlotSlot>
-        <ListeningPanel text={SOUND_DESCRIPTIONS[sounds.selectedSound]} />
-      </PlotSlot>
+      {isCompactScreen ? (
+        <Text variant="small" color={COLORS.white} className="min-h-9 text-center">
+          {soundDescription}
+        </Text>
+      ) : (
+        <PlotSlot>
+          <ListeningPanel text={soundDescription} />
+        </PlotSlot>
+      )}
       <View className="grow justify-center">
         <ControlGrid store={store} controlIds={[controlId]} optionValues={step.choices} />
       </View>

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { ControlGrid } from "@/src/components/synth/ControlGrid";
+import type { ControlSize } from "@/src/components/synth/controlProps";
 import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 
 import type { TryResult } from "./FeedbackNotice";
@@ -15,6 +16,12 @@ type ControlPanelProps = Pick<Challenge, "step" | "store"> & {
   isDisabled: boolean;
 };
 
+/** Returns undefined where the grid's own choice fits a short phone. */
+function getCompactSize(step: Challenge["step"], paging: Paging | undefined): ControlSize | undefined {
+  if (paging) return "tiny";
+  return step.controls.length === 1 ? "small" : undefined;
+}
+
 export function ControlPanel({ step, store, paging, lastTry, isDisabled }: ControlPanelProps) {
   const isCompactScreen = useIsCompactScreen();
   const { feedback, hint } = lastTry ?? {};
@@ -27,7 +34,7 @@ export function ControlPanel({ step, store, paging, lastTry, isDisabled }: Contr
         <ControlGrid
           store={store}
           controlIds={controlIds}
-          size={paging && isCompactScreen ? "tiny" : undefined}
+          size={isCompactScreen ? getCompactSize(step, paging) : undefined}
           highlightedControlId={step.controls.length > 1 ? feedback?.controlId : undefined}
           hints={hint?.region && { [hint.controlId]: hint.region }}
           optionValues={step.choices}

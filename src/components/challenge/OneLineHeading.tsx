@@ -5,8 +5,10 @@ import { Text } from "@/src/components/ui/Text";
 import { COLORS } from "@/src/components/ui/tokens";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 
+type OneLineHeadingProps = { title: string; overline: string; caption?: string };
+
 /** Replaces `StepHeading` where the controls need its height. */
-export function OneLineHeading({ title, overline }: { title: string; overline: string }) {
+export function OneLineHeading({ title, overline, caption }: OneLineHeadingProps) {
   const palette = usePalette();
   useAnnouncement(title);
 
@@ -18,6 +20,11 @@ export function OneLineHeading({ title, overline }: { title: string; overline: s
       <Text variant="overline" color={palette.tint}>
         {overline}
       </Text>
+      {caption !== undefined && (
+        <Text variant="small" color={COLORS.white} className="w-full pt-1">
+          {caption}
+        </Text>
+      )}
     </View>
   );
 }

@@ -3,10 +3,12 @@ import { View } from "react-native";
 
 import { applyLoudnessTrim } from "@/domain/course/loudnessTrim";
 import type { TryStep } from "@/domain/course/steps";
+import { hasSeveralRows } from "@/src/components/player/controlRows";
 import { EditedPlot } from "@/src/components/player/EditedPlot";
 import { PlotSlot } from "@/src/components/player/PlotSlot";
 import { useStepPlayback } from "@/src/components/player/useStepPlayback";
 import { ControlGrid } from "@/src/components/synth/ControlGrid";
+import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 import { usePatchStore } from "@/src/hooks/usePatchStore";
 import { usePlayback } from "@/src/hooks/usePlayback";
 
@@ -17,14 +19,18 @@ export function TryStepView({ step, ...actions }: TutorialActions & { step: TryS
   const { setPatch, switchPatch } = usePlayback();
   const stepPlayback = useStepPlayback(step);
   const store = usePatchStore(startPatch, (patch) => setPatch(applyLoudnessTrim(patch, trim)));
+  const isCompactScreen = useIsCompactScreen();
+  const hasPlot = !(isCompactScreen && hasSeveralRows(step.controls));
 
   useLayoutEffect(() => switchPatch(applyLoudnessTrim(startPatch, trim)), [startPatch, trim, switchPatch]);
 
   return (
     <TutorialLayout step={step} overline="Try it" stepPlayback={stepPlayback} {...actions}>
-      <PlotSlot>
-        <EditedPlot step={step} store={store} />
-      </PlotSlot>
+      {hasPlot && (
+        <PlotSlot>
+          <EditedPlot step={step} store={store} />
+        </PlotSlot>
+      )}
       <View className="grow justify-center">
         <ControlGrid store={store} controlIds={step.controls} optionValues={step.choices} />
       </View>

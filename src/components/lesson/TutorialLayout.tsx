@@ -4,10 +4,10 @@ import type { Step } from "@/domain/course/steps";
 import { StepHeading } from "@/src/components/player/StepHeading";
 import { StepKeyboard } from "@/src/components/player/StepKeyboard";
 import { StepFooter, StepLayout } from "@/src/components/player/StepLayout";
-import { TransportChips } from "@/src/components/player/TransportChips";
+import { TransportBar, TransportChips } from "@/src/components/player/TransportChips";
 import type { StepPlayback } from "@/src/components/player/useStepPlayback";
 import { Button } from "@/src/components/ui/Button";
-import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
+import { useScaledScreenSize } from "@/src/hooks/useScaledScreenSize";
 
 export type TutorialActions = {
   onContinue: () => void;
@@ -31,15 +31,23 @@ export function TutorialLayout({
   onSkip,
   children,
 }: TutorialLayoutProps) {
-  const isCompactScreen = useIsCompactScreen();
+  const isCompactScreen = useScaledScreenSize() === "compact";
   const skipLink = onSkip && (
     <Button label="Skip to the questions" variant="lightLink" className="-my-1.5" onPress={onSkip} />
   );
 
+  const continueButton = <Button label="Continue" variant="light" className="grow" onPress={onContinue} />;
+
   const footer = (
     <StepFooter>
       <StepKeyboard stepPlayback={stepPlayback} />
-      <Button label="Continue" variant="light" onPress={onContinue} />
+      {isCompactScreen ? (
+        <TransportBar stepPlayback={stepPlayback} hasKeyboard>
+          {continueButton}
+        </TransportBar>
+      ) : (
+        continueButton
+      )}
       {!isCompactScreen && skipLink}
     </StepFooter>
   );
@@ -51,8 +59,7 @@ export function TutorialLayout({
       scrollTrigger={stepPlayback.isKeyboardOn}
     >
       {children}
-      <TransportChips stepPlayback={stepPlayback} hasKeyboard />
-      {isCompactScreen && skipLink}
+      {isCompactScreen ? skipLink : <TransportChips stepPlayback={stepPlayback} hasKeyboard />}
     </StepLayout>
   );
 }

@@ -8,6 +8,7 @@ import { CONTENT_COLUMN_CLASSES } from "@/src/components/ui/ScreenLayout";
 import { Text } from "@/src/components/ui/Text";
 import { COLORS } from "@/src/components/ui/tokens";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
 
 /** With large text on a short phone, the explanation scrolls so that the sounds stay within reach. */
 const MAX_TEXT_HEIGHT_FRACTION = 0.36;
@@ -27,6 +28,7 @@ type ResultPanelProps = {
 export function ResultPanel({ isCorrect, title, explanation, note, onContinue }: ResultPanelProps) {
   const { bottom: bottomInset } = useSafeAreaInsets();
   const maxTextHeight = useWindowDimensions().height * MAX_TEXT_HEIGHT_FRACTION;
+  const isCompactScreen = useIsCompactScreen();
   const color = isCorrect ? COLORS.success : COLORS.error;
   useAnnouncement(
     `${isCorrect ? "Correct" : "Incorrect"}. ${title}. ${explanation} ${note?.text ?? ""}`.trim(),
@@ -35,10 +37,10 @@ export function ResultPanel({ isCorrect, title, explanation, note, onContinue }:
   return (
     <Entrance fromOffsetY={48} style={{ marginBottom: -bottomInset }}>
       <View className="mt-1 rounded-t-[28px] bg-surface" style={{ paddingBottom: bottomInset }}>
-        <View className={`${CONTENT_COLUMN_CLASSES} gap-3 pb-3 pt-5`}>
+        <View className={`${CONTENT_COLUMN_CLASSES} pb-3 ${isCompactScreen ? "gap-2 pt-3.5" : "gap-3 pt-5"}`}>
           <ScrollView
             bounces={false}
-            contentContainerClassName="gap-2 px-1"
+            contentContainerClassName={isCompactScreen ? "gap-1" : "gap-2 px-1"}
             style={{ maxHeight: maxTextHeight }}
           >
             <View className="flex-row items-center gap-2">

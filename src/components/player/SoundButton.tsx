@@ -31,7 +31,7 @@ export function SoundButton({
   onPress,
 }: SoundButtonProps) {
   const palette = usePalette();
-  const heightClass = useIsCompactScreen() ? "min-h-12" : "min-h-16";
+  const sizeClasses = useIsCompactScreen() ? "min-h-11 gap-1.5 px-1.5" : "min-h-16 gap-2 px-2.5";
   const [fillColor, contentColor] = isSelected
     ? [COLORS.white, palette.shade]
     : [palette.shade, COLORS.white];
@@ -42,7 +42,7 @@ export function SoundButton({
       role="radio"
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className={`${heightClass} grow basis-2/5 flex-row items-center justify-center gap-2 rounded-[18px] border-[3px] px-2.5 py-1.5`}
+      className={`${sizeClasses} grow basis-2/5 flex-row items-center justify-center rounded-[18px] border-[3px] py-1.5`}
       style={{ backgroundColor: fillColor, borderColor: isOutlined ? COLORS.accent : fillColor }}
     >
       {icon && <Icon name={icon} size={14} color={contentColor} />}
@@ -56,8 +56,10 @@ export function SoundButton({
 
 /** Lays out its buttons in two columns. */
 export function SoundButtonGroup({ label, children }: { label: string; children: ReactNode }) {
+  const gapClass = useIsCompactScreen() ? "gap-2" : "gap-2.5";
+
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2.5">
+    <View role="radiogroup" aria-label={label} className={`flex-row flex-wrap ${gapClass}`}>
       {children}
     </View>
   );

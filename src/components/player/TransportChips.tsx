@@ -1,14 +1,18 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Chip } from "@/src/components/ui/Chip";
 import { useIsSequencePlaying, usePlayback } from "@/src/hooks/usePlayback";
 import { useSetting, useUpdateSettings } from "@/src/hooks/useSettings";
 
+import { TransportTile } from "./TransportTile";
 import type { StepPlayback } from "./useStepPlayback";
 
-type TransportChipsProps = { stepPlayback: StepPlayback; hasKeyboard?: boolean };
+type TransportProps = { stepPlayback: StepPlayback; hasKeyboard?: boolean };
 
-export function TransportChips({ stepPlayback, hasKeyboard = false }: TransportChipsProps) {
+type TransportButtonsProps = TransportProps & { ButtonComponent: typeof Chip };
+
+function TransportButtons({ stepPlayback, hasKeyboard = false, ButtonComponent }: TransportButtonsProps) {
   const { isKeyboardOn, setKeyboardOn, playSound } = stepPlayback;
   const { hasBacking, stopSequence } = usePlayback();
   const isPlaying = useIsSequencePlaying();
@@ -22,15 +26,15 @@ export function TransportChips({ stepPlayback, hasKeyboard = false }: TransportC
   }
 
   return (
-    <View className="-mx-2 mt-auto flex-row flex-wrap justify-center gap-2">
-      <Chip
+    <>
+      <ButtonComponent
         text="Sound"
         label={isPlaying ? "Pause sound" : "Play sound"}
         icon={isPlaying ? "pause" : "play"}
         onPress={toggleSequence}
       />
       {hasBacking && (
-        <Chip
+        <ButtonComponent
           text="Backing"
           label="Backing track"
           role="switch"
@@ -40,7 +44,7 @@ export function TransportChips({ stepPlayback, hasKeyboard = false }: TransportC
         />
       )}
       {hasKeyboard && (
-        <Chip
+        <ButtonComponent
           text="Keys"
           role="switch"
           aria-checked={isKeyboardOn}
@@ -49,6 +53,28 @@ export function TransportChips({ stepPlayback, hasKeyboard = false }: TransportC
           onPress={() => setKeyboardOn(!isKeyboardOn)}
         />
       )}
+    </>
+  );
+}
+
+/** The transport as the last row of a step's content. */
+export function TransportChips(props: TransportProps) {
+  return (
+    <View className="-mx-2 mt-auto flex-row flex-wrap justify-center gap-2">
+      <TransportButtons ButtonComponent={Chip} {...props} />
+    </View>
+  );
+}
+
+/**
+ * The transport beside a footer's only button, which saves a row on a short phone. `children` is that button, with the
+ * `grow` class. It wraps to a row of its own where its label does not fit.
+ */
+export function TransportBar({ children, ...props }: TransportProps & { children: ReactNode }) {
+  return (
+    <View className="flex-row flex-wrap justify-center gap-1.5">
+      <TransportButtons ButtonComponent={TransportTile} {...props} />
+      {children}
     </View>
   );
 }
