@@ -125,6 +125,13 @@ it("steals a voice without a click", () => {
   expect(measureClick(renderChange(SINE, startNotes(...EIGHT_NOTES)))).toBeLessThan(CLICK_LIMIT / 8);
 });
 
+it("finishes the fade of a stolen voice without a click when all notes stop", () => {
+  const patch = { ...SINE, voice: { mode: "mono" } };
+  const audio = renderChange(patch, startNotes(57), 0.002, (synth) => synth.stopAllNotes());
+
+  expect(measureClick(audio)).toBeLessThan(CLICK_LIMIT);
+});
+
 it("resets the effects without a click", () => {
   const patch = { ...SINE, fx: { delay: { on: true, mix: 1 }, reverb: { on: true, mix: 0.5 } } };
 

@@ -143,6 +143,29 @@ describe("glide", () => {
   });
 });
 
+describe("stopping all notes while a stolen voice fades out", () => {
+  const LONG_RELEASE = { ...SINE, ampEnv: { r: 10 } };
+  const stopAllNotes: Step = (synth) => synth.stopAllNotes();
+
+  it.each([0, 0.002, 0.004])("drops a ninth note that was pressed %d s earlier", (delaySeconds) => {
+    const steps = [startNotes(...EIGHT_NOTES), 0.1, startNotes(80), delaySeconds, stopAllNotes];
+
+    expect(listSoundingNotes(LONG_RELEASE, steps)).toEqual([52, 55, 59, 62, 64, 67, 71]);
+  });
+
+  it("drops the next note of a mono voice", () => {
+    const steps = [startNotes(48), 0.1, startNotes(80), 0.002, stopAllNotes];
+
+    expect(listSoundingNotes({ ...LONG_RELEASE, voice: { mode: "mono" } }, steps)).toEqual([]);
+  });
+
+  it("plays the dropped note if it is pressed again during the fade", () => {
+    const steps = [startNotes(...EIGHT_NOTES), 0.1, startNotes(80), 0.002, stopAllNotes, startNotes(80)];
+
+    expect(listSoundingNotes(SINE, steps)).toEqual([80]);
+  });
+});
+
 it.each(["poly", "mono", "legato"])("is silent after all notes stop in %s mode", (mode) => {
   const audio = renderSteps(createSinePatch(mode), [
     startNotes(...EIGHT_NOTES),
