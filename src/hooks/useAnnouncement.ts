@@ -1,6 +1,8 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 
+import { useIsHidden } from "./useIsHidden";
+
 /** On iOS, an announcement that is not queued cuts off the one before it. */
 export function announceMessage(message: string): void {
   if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
@@ -9,7 +11,9 @@ export function announceMessage(message: string): void {
 
 /** Has a screen reader say `message` when it appears or changes. */
 export function useAnnouncement(message: string | undefined): void {
+  const isHidden = useIsHidden();
+
   useEffect(() => {
-    if (message) announceMessage(message);
-  }, [message]);
+    if (message && !isHidden) announceMessage(message);
+  }, [message, isHidden]);
 }

@@ -1,5 +1,4 @@
 import { useMemo, useState } from "react";
-import { useStore } from "zustand";
 
 import {
   createEarProfile,
@@ -10,7 +9,7 @@ import {
 import { HOUR_MS } from "@/domain/time";
 import { DRILL_SKILLS } from "@/src/data/drills/skills";
 import type { DrillSkill } from "@/src/data/drills/skillTypes";
-import { createDrillRun } from "@/src/stores/drillRun";
+import { createDrillRun, type DrillRun } from "@/src/stores/drillRun";
 
 import { useCourseAccess } from "./useAccess";
 import { useDrillRounds, useProgressActions } from "./useProgress";
@@ -29,9 +28,9 @@ export function useDrillSuggestion(): Suggestion<DrillSkill> {
 }
 
 /** Runs one round of `skill`, for the lifetime of the component. */
-export function useDrillRun(skill: DrillSkill) {
+export function useDrillRun(skill: DrillSkill): DrillRun {
   const progressActions = useProgressActions();
   const earlierRounds = useDrillRounds().filter(({ skillId }) => skillId === skill.id);
-  const [{ store, ...run }] = useState(() => createDrillRun(skill, earlierRounds, progressActions));
-  return { ...useStore(store), ...run };
+  const [run] = useState(() => createDrillRun(skill, earlierRounds, progressActions));
+  return run;
 }

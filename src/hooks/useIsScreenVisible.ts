@@ -2,9 +2,12 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
-/** True while the screen is focused and the app is not in the background. */
+import { useIsHidden } from "./useIsHidden";
+
+/** True while the screen is focused, the view is not hidden, and the app is not in the background. */
 export function useIsScreenVisible(): boolean {
   const isFocused = useIsFocused();
+  const isHidden = useIsHidden();
   const [isInBackground, setIsInBackground] = useState(AppState.currentState === "background");
 
   useEffect(() => {
@@ -14,5 +17,5 @@ export function useIsScreenVisible(): boolean {
     return () => subscription.remove();
   }, []);
 
-  return isFocused && !isInBackground;
+  return isFocused && !isHidden && !isInBackground;
 }

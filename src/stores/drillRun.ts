@@ -19,6 +19,8 @@ type DrillRunState = {
   /** Null once the learner has continued past the last one. */
   question: DrillQuestion | null;
   questionIndex: number;
+  /** Its difficulty depends on the answer to `question`, so it is null until then. */
+  nextQuestion: DrillQuestion | null;
   /** The questions whose answer restored a heart. */
   heartQuestionIndexes: number[];
   /** Undefined until the round has been written, and null when that write failed. */
@@ -36,7 +38,13 @@ export function createDrillRun(
   const isFinished = ({ trials }: RoundState) => trials.length === ROUND_QUESTION_COUNT;
   const store = createStore<DrillRunState>(() => {
     const roundState = startRound(getListeningTask(skill), earlierRounds);
-    return { roundState, question: generateQuestion(roundState), questionIndex: 0, heartQuestionIndexes: [] };
+    return {
+      roundState,
+      question: generateQuestion(roundState),
+      questionIndex: 0,
+      nextQuestion: null,
+      heartQuestionIndexes: [],
+    };
   });
 
   async function saveRound() {
@@ -55,16 +63,18 @@ export function createDrillRun(
     const { roundState: previousState, questionIndex } = store.getState();
     if (previousState.trials.length > questionIndex) return;
     const roundState = applyDrillAnswer(previousState, isCorrect);
-    store.setState({ roundState });
+    store.setState({
+      roundState,
+      nextQuestion: isFinished(roundState) ? null : generateQuestion(roundState),
+    });
     if (isCorrect) void restoreHeart(questionIndex);
     if (isFinished(roundState)) void saveRound();
   }
 
   function showNextQuestion() {
-    const { roundState, questionIndex } = store.getState();
+    const { roundState, questionIndex, nextQuestion } = store.getState();
     if (roundState.trials.length === questionIndex) return;
-    const question = isFinished(roundState) ? null : generateQuestion(roundState);
-    store.setState({ question, questionIndex: questionIndex + 1 });
+    store.setState({ question: nextQuestion, questionIndex: questionIndex + 1, nextQuestion: null });
   }
 
   return {
@@ -75,3 +85,5 @@ export function createDrillRun(
     saveRound,
   };
 }
+
+export type DrillRun = ReturnType<typeof createDrillRun>;

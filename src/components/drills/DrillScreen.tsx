@@ -1,18 +1,18 @@
 import { useState } from "react";
+import { useStore } from "zustand";
 
 import { ROUND_QUESTION_COUNT } from "@/domain/drills/drillRound";
 import { HeartCounter } from "@/src/components/player/HeartCounter";
 import { PlayerFrame } from "@/src/components/player/PlayerFrame";
 import { SaveFailedView } from "@/src/components/player/SaveFailedView";
 import { getModulePalette } from "@/src/components/practice/ModuleThumbnail";
-import { HEART_RESTORED_NOTE } from "@/src/components/practice/reviewText";
 import { useExitAction, type ExitAction } from "@/src/components/practice/useExitAction";
-import { QuestionView } from "@/src/components/questions/QuestionView";
 import { getDrillSkill } from "@/src/data/drills/skills";
 import type { DrillSkill } from "@/src/data/drills/skillTypes";
 import { useDrillRun } from "@/src/hooks/useDrills";
 import type { RootScreenProps } from "@/src/navigation/routes";
 
+import { DrillQuestions } from "./DrillQuestions";
 import { DrillResult } from "./DrillResult";
 
 type DrillPlayerProps = { skill: DrillSkill; exitAction: ExitAction; onRestart: () => void };
@@ -28,12 +28,13 @@ function getLeaveConfirmation(heartCount: number) {
 /** There is no backing track: it would mask small differences, and the key changes with every question. */
 function DrillPlayer(props: DrillPlayerProps) {
   const { skill } = props;
-  const { question, questionIndex, roundState, heartQuestionIndexes, savedRound, ...run } =
-    useDrillRun(skill);
-  const answerCount = roundState.trials.length;
-  const heartCount = heartQuestionIndexes.length;
+  const run = useDrillRun(skill);
+  const hasQuestion = useStore(run.store, ({ question }) => question !== null);
+  const answerCount = useStore(run.store, ({ roundState }) => roundState.trials.length);
+  const heartCount = useStore(run.store, ({ heartQuestionIndexes }) => heartQuestionIndexes.length);
+  const savedRound = useStore(run.store, (state) => state.savedRound);
 
-  if (!question && savedRound) {
+  if (!hasQuestion && savedRound) {
     return (
       <DrillResult
         round={savedRound}
@@ -50,17 +51,8 @@ function DrillPlayer(props: DrillPlayerProps) {
       status={<HeartCounter />}
       leaveConfirmation={answerCount > 0 && !savedRound ? getLeaveConfirmation(heartCount) : undefined}
     >
-      {!question && savedRound === null && <SaveFailedView onRetry={() => void run.saveRound()} />}
-      {question && (
-        <QuestionView
-          key={questionIndex}
-          step={question}
-          overline={`${skill.title} · ${questionIndex + 1} of ${ROUND_QUESTION_COUNT}`}
-          note={heartQuestionIndexes.includes(questionIndex) ? HEART_RESTORED_NOTE : undefined}
-          onAnswer={({ isCorrect }) => run.answerQuestion(isCorrect)}
-          onContinue={run.showNextQuestion}
-        />
-      )}
+      {!hasQuestion && savedRound === null && <SaveFailedView onRetry={() => void run.saveRound()} />}
+      <DrillQuestions run={run} skillTitle={skill.title} />
     </PlayerFrame>
   );
 }

@@ -13,7 +13,7 @@ import { useHearts } from "@/src/hooks/useProgress";
 import type { RootScreenProps } from "@/src/navigation/routes";
 
 import { LessonCompletion } from "./LessonCompletion";
-import { LessonStep } from "./LessonStep";
+import { LessonSteps } from "./LessonSteps";
 import { OutOfHeartsView } from "./OutOfHeartsView";
 
 const LEAVE_CONFIRMATION = {
@@ -43,9 +43,7 @@ function LessonPlayer({ lesson }: { lesson: Lesson }) {
       leaveConfirmation={isPaused ? undefined : LEAVE_CONFIRMATION}
     >
       {isPaused && <OutOfHeartsView />}
-      {visit && !isPaused && (
-        <LessonStep key={visit.visitNumber} lessonState={lessonState} visit={visit} onEvent={dispatchEvent} />
-      )}
+      {visit && !isPaused && <LessonSteps lessonState={lessonState} visit={visit} onEvent={dispatchEvent} />}
       {completion.status === "failed" && <SaveFailedView onRetry={() => void saveCompletion()} />}
     </PlayerFrame>
   );

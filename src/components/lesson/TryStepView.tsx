@@ -5,6 +5,7 @@ import { applyLoudnessTrim } from "@/domain/course/loudnessTrim";
 import type { TryStep } from "@/domain/course/steps";
 import { EditedPlot } from "@/src/components/player/EditedPlot";
 import { PlotSlot } from "@/src/components/player/PlotSlot";
+import { useIsStepActive } from "@/src/components/player/useIsStepActive";
 import { useStepPlayback } from "@/src/components/player/useStepPlayback";
 import { ControlGrid } from "@/src/components/synth/ControlGrid";
 import { usePatchStore } from "@/src/hooks/usePatchStore";
@@ -15,10 +16,13 @@ import { TutorialLayout, type TutorialActions } from "./TutorialLayout";
 export function TryStepView({ step, ...actions }: TutorialActions & { step: TryStep }) {
   const { startPatch, trim } = step;
   const { setPatch, switchPatch } = usePlayback();
+  const isActive = useIsStepActive();
   const stepPlayback = useStepPlayback(step);
   const store = usePatchStore(startPatch, (patch) => setPatch(applyLoudnessTrim(patch, trim)));
 
-  useLayoutEffect(() => switchPatch(applyLoudnessTrim(startPatch, trim)), [startPatch, trim, switchPatch]);
+  useLayoutEffect(() => {
+    if (isActive) switchPatch(applyLoudnessTrim(startPatch, trim));
+  }, [isActive, startPatch, trim, switchPatch]);
 
   return (
     <TutorialLayout step={step} overline="Try it" stepPlayback={stepPlayback} {...actions}>

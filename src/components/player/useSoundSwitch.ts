@@ -4,6 +4,7 @@ import { calculateListeningSeconds, calculateSwitchDelaySeconds } from "@/domain
 import type { PatchParams } from "@/domain/synth/patchParams";
 import { useIsSequencePlaying, usePlayback, usePlaybackState } from "@/src/hooks/usePlayback";
 
+import { useIsStepActive } from "./useIsStepActive";
 import type { StepPlayback } from "./useStepPlayback";
 
 type SoundSwitchOptions<Sound> = {
@@ -31,8 +32,11 @@ export function useSoundSwitch<Sound>(
 ): SoundSwitch<Sound> {
   const { autoplaySeconds } = options;
   const { switchPatch, getPositionSeconds } = usePlayback();
+  const isActive = useIsStepActive();
   const isPlaying = useIsSequencePlaying();
-  const isAudible = usePlaybackState((state) => state.status === "running" && state.sequence === sequence);
+  const isAudible = usePlaybackState(
+    (state) => isActive && state.status === "running" && state.sequence === sequence,
+  );
   const isNarrating = usePlaybackState(({ cue }) => cue !== null);
   const [selectedSound, setSelectedSound] = useState(options.initialSound);
   const [unheardSounds, setUnheardSounds] = useState(options.unheardSounds);
@@ -43,7 +47,9 @@ export function useSoundSwitch<Sound>(
   const autoplaySound = isAutoplayDue ? unheardSounds[0] : undefined;
 
   const applySound = useEffectEvent((sound: Sound) => switchPatch(options.getPatch(sound)));
-  useLayoutEffect(() => applySound(selectedSound), [selectedSound]);
+  useLayoutEffect(() => {
+    if (isActive) applySound(selectedSound);
+  }, [isActive, selectedSound]);
 
   useEffect(() => {
     if (!isAudible || isSelectedHeard) return;

@@ -5,6 +5,8 @@ import type { Step } from "@/domain/course/steps";
 import type { Sequence } from "@/domain/synth/sequence";
 import { usePlayback } from "@/src/hooks/usePlayback";
 
+import { useIsStepActive } from "./useIsStepActive";
+
 export type StepPlayback = {
   sequence: Sequence;
   /** While it is set, the learner's keys replace the sequence. */
@@ -17,6 +19,7 @@ export type StepPlayback = {
 /** Starts a step's sequence and narration. The sequence outlasts the step, so that the music has no gap. */
 export function useStepPlayback({ id, sequence }: Pick<Step, "id" | "sequence">): StepPlayback {
   const { playSequence, stopSequence, playNarration, stopNarration } = usePlayback();
+  const isActive = useIsStepActive();
   const [isKeyboardOn, setKeyboardOn] = useState(false);
 
   const playSound = useCallback(() => {
@@ -24,12 +27,17 @@ export function useStepPlayback({ id, sequence }: Pick<Step, "id" | "sequence">)
     else playSequence(sequence);
   }, [isKeyboardOn, sequence, playSequence, stopSequence]);
 
-  useFocusEffect(playSound);
   useFocusEffect(
     useCallback(() => {
+      if (isActive) playSound();
+    }, [isActive, playSound]),
+  );
+  useFocusEffect(
+    useCallback(() => {
+      if (!isActive) return;
       playNarration(id);
       return stopNarration;
-    }, [id, playNarration, stopNarration]),
+    }, [isActive, id, playNarration, stopNarration]),
   );
 
   return useMemo(

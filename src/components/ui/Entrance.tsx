@@ -8,6 +8,8 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
+import { useIsHidden } from "@/src/hooks/useIsHidden";
+
 import { MOTION_MS } from "./tokens";
 
 type EntranceProps = {
@@ -18,9 +20,9 @@ type EntranceProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** Fades its children in when it mounts. Reanimated skips the animation under Reduce Motion. */
+/** Fades its children in when it mounts in view. Reanimated skips the animation under Reduce Motion. */
 export function Entrance({ children, fromOffsetY = 0, fromScale = 1, delayMs = 0, style }: EntranceProps) {
-  const progress = useSharedValue(0);
+  const progress = useSharedValue(useIsHidden() ? 1 : 0);
 
   useEffect(() => {
     progress.set(withDelay(delayMs, withTiming(1, { duration: MOTION_MS.normal })));

@@ -1,5 +1,7 @@
 import { Platform, Pressable, type StyleProp, type ViewStyle } from "react-native";
 
+import { useIsHidden } from "@/src/hooks/useIsHidden";
+
 import { MultiTouchPressable, type MultiTouchPressableProps } from "./MultiTouchPressable";
 
 export type TouchableProps = Omit<MultiTouchPressableProps, "style"> & {
@@ -18,6 +20,15 @@ export function Touchable({
   className = "",
   ...props
 }: TouchableProps) {
+  const isHidden = useIsHidden();
   const Component = isMultiTouch && Platform.OS === "android" ? MultiTouchPressable : Pressable;
-  return <Component role={role} aria-label={label} className={`active:opacity-70 ${className}`} {...props} />;
+  return (
+    <Component
+      role={role}
+      aria-label={label}
+      tabIndex={isHidden ? -1 : undefined}
+      className={`active:opacity-70 ${className}`}
+      {...props}
+    />
+  );
 }

@@ -76,9 +76,10 @@ describe("before the answer", () => {
   ])(
     "shuffles the sounds: for a random number of %d, A has a cutoff of %d Hz",
     async (randomNumber, expectedHz) => {
-      const { synthEngine } = await renderLesson([buildNarrationStep(), STEP]);
+      const { synthEngine } = await renderLesson([buildNarrationStep(), buildNarrationStep(), STEP]);
       jest.spyOn(Math, "random").mockReturnValue(randomNumber);
 
+      await pressButton("Continue");
       await pressButton("Continue");
 
       expect(synthEngine.patch.filter.cutoffHz).toBe(expectedHz);
