@@ -7,10 +7,14 @@ import { createDevServices } from "./createDevServices";
 import { DevApp } from "./DevApp";
 import { createDevControls } from "./devControls";
 import { enablePressOnLift } from "./pressOnLift";
+import { enableTouchEventFilter } from "./touchEventFilter";
 
 // A phone detaches the tabs that are not shown. Without this, a browser paints them behind the selected one.
 enableScreens();
-if (Platform.OS === "web") enablePressOnLift();
+if (Platform.OS === "web") {
+  enablePressOnLift();
+  enableTouchEventFilter();
+}
 
 const controls = createDevControls(createDevServices());
 
