@@ -6,6 +6,7 @@ import type { TryStep } from "@/domain/course/steps";
 import { hasSeveralRows } from "@/src/components/player/controlRows";
 import { EditedPlot } from "@/src/components/player/EditedPlot";
 import { PlotSlot } from "@/src/components/player/PlotSlot";
+import { useIsStepActive } from "@/src/components/player/useIsStepActive";
 import { useStepPlayback } from "@/src/components/player/useStepPlayback";
 import { ControlGrid } from "@/src/components/synth/ControlGrid";
 import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
@@ -17,12 +18,15 @@ import { TutorialLayout, type TutorialActions } from "./TutorialLayout";
 export function TryStepView({ step, ...actions }: TutorialActions & { step: TryStep }) {
   const { startPatch, trim } = step;
   const { setPatch, switchPatch } = usePlayback();
+  const isActive = useIsStepActive();
   const stepPlayback = useStepPlayback(step);
   const store = usePatchStore(startPatch, (patch) => setPatch(applyLoudnessTrim(patch, trim)));
   const isCompactScreen = useIsCompactScreen();
   const hasPlot = !(isCompactScreen && hasSeveralRows(step.controls));
 
-  useLayoutEffect(() => switchPatch(applyLoudnessTrim(startPatch, trim)), [startPatch, trim, switchPatch]);
+  useLayoutEffect(() => {
+    if (isActive) switchPatch(applyLoudnessTrim(startPatch, trim));
+  }, [isActive, startPatch, trim, switchPatch]);
 
   return (
     <TutorialLayout step={step} overline="Try it" stepPlayback={stepPlayback} {...actions}>
