@@ -16,6 +16,7 @@ async function openFactorySound(page: Page, name: string) {
 test.beforeEach(async ({ page }) => {
   await openApp(page, "newGuest");
   await openTab(page, "Free Play");
+  await getButton(page, "Patch menu").waitFor();
 });
 
 test("every tab, with a riff playing", async ({ page }) => {
