@@ -36,17 +36,15 @@ export function TutorialLayout({
     <Button label="Skip to the questions" variant="lightLink" className="-my-1.5" onPress={onSkip} />
   );
 
-  const continueButton = <Button label="Continue" variant="light" className="grow" onPress={onContinue} />;
-
   const footer = (
     <StepFooter>
       <StepKeyboard stepPlayback={stepPlayback} />
       {isCompactScreen ? (
         <TransportBar stepPlayback={stepPlayback} hasKeyboard>
-          {continueButton}
+          <Button label="Continue" variant="light" className="grow" onPress={onContinue} />
         </TransportBar>
       ) : (
-        continueButton
+        <Button label="Continue" variant="light" onPress={onContinue} />
       )}
       {!isCompactScreen && skipLink}
     </StepFooter>
