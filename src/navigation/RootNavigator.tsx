@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
 
 import { AccountScreen } from "@/src/components/account/AccountScreen";
 import { CheckpointScreen } from "@/src/components/checkpoint/CheckpointScreen";
@@ -25,6 +26,7 @@ import { useIsOnboarded, useSession } from "@/src/hooks/useSession";
 
 import { AppListeners } from "./AppListeners";
 import type { RootStackParamList } from "./routes";
+import { ScreenStores } from "./ScreenStores";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -36,6 +38,10 @@ const NAVIGATION_THEME: Theme = {
 
 /** Swipe-back would conflict with knobs. */
 const PLAYER_OPTIONS = { gestureEnabled: false, animation: "fade_from_bottom" } as const;
+
+function renderScreenLayout({ children }: { children: ReactNode }) {
+  return <ScreenStores>{children}</ScreenStores>;
+}
 
 function useEntryStage(): "welcome" | "onboarding" | "main" {
   const { status } = useSession();
@@ -51,7 +57,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         {stage === "welcome" && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
         {stage === "onboarding" && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
         {stage === "main" && (

@@ -10,6 +10,7 @@ import { ProfileScreen } from "@/src/components/profile/ProfileScreen";
 import { Deferred } from "@/src/components/ui/Deferred";
 
 import type { TabParamList } from "./routes";
+import { ScreenStores } from "./ScreenStores";
 import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -24,8 +25,10 @@ type TabLayoutProps = { route: { name: string }; navigation: { isFocused(): bool
 function renderTabLayout({ route, navigation, children }: TabLayoutProps) {
   return (
     <Deferred isUrgent={navigation.isFocused()}>
-      {children}
-      {route.name !== "FreePlay" && <AchievementCelebration />}
+      <ScreenStores>
+        {children}
+        {route.name !== "FreePlay" && <AchievementCelebration />}
+      </ScreenStores>
     </Deferred>
   );
 }
