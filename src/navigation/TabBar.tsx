@@ -47,16 +47,44 @@ function CountBadge({ count }: { count: number }) {
   );
 }
 
+type TabButtonProps = Pick<BottomTabBarProps, "navigation"> & {
+  routeKey: string;
+  routeName: keyof TabParamList;
+  isSelected: boolean;
+  color: string;
+  badgeCount: number;
+};
+
+function TabButton({ navigation, routeKey, routeName, isSelected, color, badgeCount }: TabButtonProps) {
+  const { title, icon } = TABS[routeName];
+
+  function selectTab() {
+    // A list scrolls to its top on this event when its tab is already selected.
+    navigation.emit({ type: "tabPress", target: routeKey, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      label={badgeCount > 0 ? `${title}, ${badgeCount} due` : title}
+      onPress={selectTab}
+      className="min-h-[52px] flex-1 items-center justify-center gap-0.5 pt-1.5"
+    >
+      <Icon name={icon} size={20} color={color} />
+      <Text variant="smallBold" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE} style={LABEL_STYLE}>
+        {title}
+      </Text>
+      {badgeCount > 0 && <CountBadge count={badgeCount} />}
+    </Touchable>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   useTabPreloading({ state, navigation });
   const dueReviewCount = useDueReviewStepIds().length;
   const colors = state.routes[state.index]?.name === "FreePlay" ? DARK_COLORS : LIGHT_COLORS;
-
-  function selectTab(route: { key: string; name: string }) {
-    // A list scrolls to its top on this event when its tab is already selected.
-    navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name);
-  }
 
   return (
     <View
@@ -64,34 +92,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       style={{ backgroundColor: colors.fill, borderColor: colors.border, paddingBottom: insets.bottom }}
     >
       <View {...TAB_LIST_PROPS} className="w-full max-w-content flex-row self-center">
-        {state.routes.map((route, routeIndex) => {
-          const { title, icon } = TABS[route.name as keyof TabParamList];
-          const isSelected = routeIndex === state.index;
-          const color = isSelected ? colors.selected : colors.idle;
-          const badgeCount = route.name === "Practice" ? dueReviewCount : 0;
-
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isSelected}
-              label={badgeCount > 0 ? `${title}, ${badgeCount} due` : title}
-              onPress={() => selectTab(route)}
-              className="min-h-[52px] flex-1 items-center justify-center gap-0.5 pt-1.5"
-            >
-              <Icon name={icon} size={20} color={color} />
-              <Text
-                variant="smallBold"
-                color={color}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
-                style={LABEL_STYLE}
-              >
-                {title}
-              </Text>
-              {badgeCount > 0 && <CountBadge count={badgeCount} />}
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, routeIndex) => (
+          <TabButton
+            key={key}
+            navigation={navigation}
+            routeKey={key}
+            routeName={name as keyof TabParamList}
+            isSelected={routeIndex === state.index}
+            color={routeIndex === state.index ? colors.selected : colors.idle}
+            badgeCount={name === "Practice" ? dueReviewCount : 0}
+          />
+        ))}
       </View>
     </View>
   );

@@ -35,59 +35,85 @@ export function SelectionPill() {
   return <View className="absolute inset-1 rounded-xl bg-white" />;
 }
 
+type SegmentProps<Value> = Omit<SegmentsProps<Value>, "label" | "options" | "value"> & {
+  option: SegmentOption<Value>;
+  role: OptionRole;
+  isSelected: boolean;
+  isEqualWidth: boolean;
+};
+
+function Segment<Value>({
+  option,
+  isSelected,
+  isEqualWidth,
+  onChange,
+  role,
+  accessibilityHint,
+  isDisabled,
+  isLight,
+}: SegmentProps<Value>) {
+  const palette = usePalette();
+  const maxLabelScale = useMaxLabelScale();
+  const contentColor = isSelected || isLight ? COLORS.text : COLORS.white;
+
+  return (
+    <OptionButton
+      label={option.label}
+      role={role}
+      isSelected={isSelected}
+      isDisabled={isDisabled}
+      accessibilityHint={accessibilityHint}
+      onSelect={() => onChange(option.value)}
+      className={`flex-row gap-1.5 px-2 ${isEqualWidth ? "flex-1" : "min-w-11 shrink grow"}`}
+    >
+      {isSelected && <SelectionPill />}
+      {option.icon && <Icon name={option.icon} size={14} color={contentColor} />}
+      <Text
+        variant="bodyBold"
+        color={contentColor}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={maxLabelScale}
+        className="shrink"
+      >
+        {option.label}
+      </Text>
+      {option.hasDot && (
+        <View
+          className="absolute right-2 top-2 h-1.5 w-1.5 rounded-full"
+          style={{ backgroundColor: isSelected ? palette.base : COLORS.accent }}
+        />
+      )}
+    </OptionButton>
+  );
+}
+
 export function Segments<Value extends string>({
   label,
   options,
   value,
-  onChange,
   role = "radio",
-  isLight = false,
-  ...optionProps
+  ...segmentProps
 }: SegmentsProps<Value>) {
   const palette = usePalette();
-  const maxLabelScale = useMaxLabelScale();
 
   return (
     <View
       {...(role === "tab" ? TAB_LIST_PROPS : { role: "radiogroup" })}
       aria-label={label}
       className="flex-row rounded-2xl"
-      style={{ backgroundColor: isLight ? COLORS.divider : palette.shade }}
+      style={{ backgroundColor: segmentProps.isLight ? COLORS.divider : palette.shade }}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const contentColor = isSelected || isLight ? COLORS.text : COLORS.white;
-        return (
-          <OptionButton
-            key={option.value}
-            label={option.label}
-            role={role}
-            isSelected={isSelected}
-            onSelect={() => onChange(option.value)}
-            className={`flex-row gap-1.5 px-2 ${options.length > 3 ? "min-w-11 shrink grow" : "flex-1"}`}
-            {...optionProps}
-          >
-            {isSelected && <SelectionPill />}
-            {option.icon && <Icon name={option.icon} size={14} color={contentColor} />}
-            <Text
-              variant="bodyBold"
-              color={contentColor}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={maxLabelScale}
-              className="shrink"
-            >
-              {option.label}
-            </Text>
-            {option.hasDot && (
-              <View
-                className="absolute right-2 top-2 h-1.5 w-1.5 rounded-full"
-                style={{ backgroundColor: isSelected ? palette.base : COLORS.accent }}
-              />
-            )}
-          </OptionButton>
-        );
-      })}
+      {options.map((option) => (
+        <Segment
+          key={option.value}
+          option={option}
+          role={role}
+          isSelected={option.value === value}
+          isEqualWidth={options.length <= 3}
+          {...segmentProps}
+        />
+      ))}
     </View>
   );
 }
