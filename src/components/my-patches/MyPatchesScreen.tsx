@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { ActivityIndicator, ScrollView, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { getFactoryPresets } from "@/src/data/factoryPresets";
 import { usePresets } from "@/src/hooks/usePresets";
@@ -58,7 +59,8 @@ function NoPresets({ onBrowseFactory }: { onBrowseFactory: () => void }) {
 }
 
 function PatchLibrary() {
-  const { presets, isLoaded } = usePresets();
+  // This screen is mounted behind Free Play, where a new row must not delay a save.
+  const { presets, isLoaded } = useDeferredValue(usePresets());
   const [listName, setListName] = useState<ListName>("presets");
   const [query, setQuery] = useState("");
   const preview = usePreview();
@@ -72,7 +74,8 @@ function PatchLibrary() {
     return preset && getPresetSound(preset);
   }
 
-  function openMenu(preset: StoredPreset) {
+  // A new function would render every row.
+  const openMenu = useLatestCallback((preset: StoredPreset) => {
     const openItem: MenuItem = {
       label: "Open in Free Play",
       icon: "sliders",
@@ -82,7 +85,7 @@ function PatchLibrary() {
       title: preset.name,
       children: <MenuList items={[openItem, ...getMenuItems(preset)]} />,
     });
-  }
+  });
 
   function renderList() {
     if (listName === "factory") return <FactoryList query={query} preview={preview} onOpen={openSound} />;
