@@ -18,13 +18,16 @@ export function PatchPath({ store, buildPath, ...paintProps }: PatchPathProps) {
   const pathData = useSharedValue(() => buildPath(store.getState().patch));
 
   useEffect(() => {
+    let currentPatch = store.getState().patch;
     // Reading a shared value would wait for the UI thread.
-    let currentPath = buildPath(store.getState().patch);
+    let currentPath = buildPath(currentPatch);
     pathData.set(currentPath);
 
-    return store.subscribe(({ patch }, previousState) => {
-      const path = patch === previousState.patch ? currentPath : buildPath(patch);
+    return store.subscribe(({ patch }) => {
+      if (patch === currentPatch) return;
+      const path = buildPath(patch);
       if (path !== currentPath) pathData.set(path);
+      currentPatch = patch;
       currentPath = path;
     });
   }, [store, buildPath, pathData]);

@@ -1,7 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { runIdleCallbacks } from "@/test/fakes/idleCallbacks";
-import { advanceTimers, openTab, pressButton, renderApp } from "@/test/renderApp";
+import { advanceTimers, openTab, pressButton, pressByRole, renderApp } from "@/test/renderApp";
+import { renderFreePlay } from "@/test/renderFreePlay";
 
 const HIDDEN_TAB_COUNT = 4;
 
@@ -61,6 +62,21 @@ describe("in Free Play", () => {
     await renderIdleFreePlay();
 
     expect(screen.queryByText("Daily Patch", { includeHiddenElements: true })).toBeNull();
+  });
+
+  it("mounts the Filter section", async () => {
+    await renderIdleFreePlay();
+
+    expect(screen.getByLabelText("Filter cutoff", { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it("mounts no section while the riff plays", async () => {
+    await renderFreePlay();
+    await pressByRole("switch", "Riff");
+
+    await flushIdleCallbacks();
+
+    expect(screen.queryByLabelText("Filter cutoff", { includeHiddenElements: true })).toBeNull();
   });
 
   it("mounts My Patches", async () => {

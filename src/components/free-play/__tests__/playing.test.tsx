@@ -115,6 +115,17 @@ it("restores the engine's value when a drag is undone", async () => {
   expect(synthEngine.patch.osc1.level).toBe(0.8);
 });
 
+it("shows an edit that was undone while its section was hidden", async () => {
+  await renderFreePlay();
+  await dragControl("osc1.level", { y: 100 });
+  await pressByRole("tab", "Env");
+  await pressButton("Undo edit");
+
+  await pressByRole("tab", "Osc");
+
+  expect(getKnob("Oscillator 1 level")).toHaveAccessibilityValue({ text: "80%" });
+});
+
 it.each([
   [
     "the decay's handle down sets the sustain",

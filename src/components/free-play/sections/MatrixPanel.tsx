@@ -8,6 +8,7 @@ import { MAX_MATRIX_SLOTS, type RouteId } from "@/domain/synth/patchParams";
 import { DESTINATIONS, getRouteId, ROUTES } from "@/domain/synth/routes";
 import { useFreePlayEditor } from "@/src/hooks/useFreePlayEditor";
 import { useIsCompactScreen } from "@/src/hooks/useIsCompactScreen";
+import type { PatchStore } from "@/src/stores/patchStore";
 
 import { Knob } from "../../synth/knob/Knob";
 import { StorePlotArea } from "../../synth/plots/Plot";
@@ -64,9 +65,9 @@ function NoRoutes() {
   );
 }
 
-export function MatrixPanel() {
+export function MatrixPanel({ store }: { store: PatchStore }) {
   const { gap, contentWidth, rowControlSize } = useFreePlayLayout();
-  const { patchStore: store, replacePatch } = useFreePlayEditor();
+  const { replacePatch } = useFreePlayEditor();
   const [isAddingRoute, setIsAddingRoute] = useState(false);
   const routeIds = useStore(
     store,

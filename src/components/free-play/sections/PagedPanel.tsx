@@ -1,9 +1,9 @@
+import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import type { ControlId } from "@/domain/synth/patchParams";
-import { useFreePlayEditor } from "@/src/hooks/useFreePlayEditor";
 import type { PatchStore } from "@/src/stores/patchStore";
 
 import { Control } from "../../synth/Control";
@@ -52,14 +52,12 @@ function ControlRow({ store, page }: PageProps) {
   );
 }
 
-type PagedPanelProps = {
-  pages: readonly SectionPage[];
-  pageIndex: number;
-  onPageChange: (pageIndex: number) => void;
-};
+type PagedPanelProps = { store: PatchStore; pages: readonly SectionPage[] };
+
+type PageTabsProps = PagedPanelProps & { pageIndex: number; onPageChange: (pageIndex: number) => void };
 
 /** A dot marks each optional part that is in use. */
-function PageTabs({ store, pages, pageIndex, onPageChange }: PagedPanelProps & { store: PatchStore }) {
+function PageTabs({ store, pages, pageIndex, onPageChange }: PageTabsProps) {
   const usedPages = useStore(
     store,
     useShallow(({ patch }) => pages.filter((page) => page.isInUse?.(patch))),
@@ -78,9 +76,9 @@ function PageTabs({ store, pages, pageIndex, onPageChange }: PagedPanelProps & {
 }
 
 /** The plot takes the free height. The panel scrolls only when large text makes it overflow. */
-export function PagedPanel({ pages, pageIndex, onPageChange }: PagedPanelProps) {
+export function PagedPanel({ store, pages }: PagedPanelProps) {
   const { gap, rowControlSize } = useFreePlayLayout();
-  const store = useFreePlayEditor().patchStore;
+  const [pageIndex, setPageIndex] = useState(0);
   const page = pages[pageIndex];
   if (!page) throw new RangeError(`pageIndex must be in [0, ${pages.length - 1}], got ${pageIndex}`);
 
@@ -88,7 +86,7 @@ export function PagedPanel({ pages, pageIndex, onPageChange }: PagedPanelProps) 
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ flexGrow: 1, gap, paddingBottom: gap }}>
       <View className="grow rounded-card bg-darkPanel">
         {pages.length > 1 && (
-          <PageTabs store={store} pages={pages} pageIndex={pageIndex} onPageChange={onPageChange} />
+          <PageTabs store={store} pages={pages} pageIndex={pageIndex} onPageChange={setPageIndex} />
         )}
         <View className="min-h-12 grow px-3" style={{ paddingVertical: gap }}>
           <PagePlot key={page.plot} store={store} kind={page.plot} />

@@ -3,10 +3,14 @@ import {
   type BottomTabBarProps,
   type BottomTabScreenProps,
 } from "@react-navigation/bottom-tabs";
-import { useNavigationState } from "@react-navigation/native";
-import { useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { createContext, use, useState } from "react";
 
 import { SYNTH_SECTIONS, type SynthSection } from "@/domain/synth/controlDefinition";
+import { useFreePlayEditor } from "@/src/hooks/useFreePlayEditor";
+import { useIdleCount } from "@/src/hooks/useIdleCount";
+import { usePlaybackState } from "@/src/hooks/usePlayback";
+import { useRelayedStore } from "@/src/hooks/useRelayedStore";
 
 import { MatrixPanel } from "./MatrixPanel";
 import { PagedPanel } from "./PagedPanel";
@@ -19,44 +23,59 @@ type SectionParamList = Record<SynthSection, undefined>;
 
 const Tab = createBottomTabNavigator<SectionParamList>();
 
-const SCREEN_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: COLORS.darkBackground } };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // `SectionScreen` delays its own content, because `navigation.preload` renders every navigator.
+  lazy: false,
+  sceneStyle: { backgroundColor: COLORS.darkBackground },
+};
 const TAB_OPTIONS = SYNTH_SECTIONS.map((section) => ({ value: section, label: SECTION_LABELS[section] }));
 
-function renderTabBar({ state, navigation }: BottomTabBarProps) {
-  const selectedSection = SYNTH_SECTIONS[state.index] ?? null;
+/** The sections up to this index are mounted before their first visit. */
+const PreloadIndexContext = createContext(0);
 
-  /** One tap can call it twice, and each navigation renders every navigator. */
-  function selectSection(section: SynthSection) {
-    if (section !== selectedSection) navigation.navigate(section);
-  }
-
+function SectionTabBar({ state, navigation }: BottomTabBarProps) {
   return (
     <Segments
       label="Synth sections"
       role="tab"
       options={TAB_OPTIONS}
-      value={selectedSection}
-      onChange={selectSection}
+      value={SYNTH_SECTIONS[state.index] ?? null}
+      onChange={navigation.navigate}
     />
   );
 }
 
-/** A hidden tab keeps only its page index, so that its knobs and plot do not render during a drag. */
-function SectionScreen({ route }: BottomTabScreenProps<SectionParamList>) {
-  const isSelected = useNavigationState((state) => state.routes[state.index]?.key === route.key);
-  const [pageIndex, setPageIndex] = useState(0);
+function renderTabBar(props: BottomTabBarProps) {
+  return <SectionTabBar {...props} />;
+}
 
-  if (!isSelected) return null;
-  if (route.name === "mod") return <MatrixPanel />;
-  return <PagedPanel pages={SECTION_PAGES[route.name]} pageIndex={pageIndex} onPageChange={setPageIndex} />;
+/** A hidden section stays mounted but hears of no edit, so that its knobs and plot do no work during a drag. */
+function SectionScreen({ route: { name: section } }: BottomTabScreenProps<SectionParamList>) {
+  const isFocused = useIsFocused();
+  const isPreloaded = SYNTH_SECTIONS.indexOf(section) <= use(PreloadIndexContext);
+  const store = useRelayedStore(useFreePlayEditor().patchStore, isFocused ? "immediate" : "paused");
+  const [isVisited, setIsVisited] = useState(isFocused);
+  if (isFocused && !isVisited) setIsVisited(true);
+
+  if (!isVisited && !isPreloaded) return null;
+  if (section === "mod") return <MatrixPanel store={store} />;
+  return <PagedPanel store={store} pages={SECTION_PAGES[section]} />;
 }
 
 export function SectionNavigator() {
+  const isFocused = useIsFocused();
+  // Mounting a section would delay a key or a knob.
+  const isPlaying = usePlaybackState(({ status }) => status === "starting" || status === "running");
+  const preloadIndex = useIdleCount(SYNTH_SECTIONS.length - 1, !isFocused || isPlaying);
+
   return (
-    <Tab.Navigator backBehavior="none" screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
-      {SYNTH_SECTIONS.map((section) => (
-        <Tab.Screen key={section} name={section} component={SectionScreen} />
-      ))}
-    </Tab.Navigator>
+    <PreloadIndexContext value={preloadIndex}>
+      <Tab.Navigator backBehavior="none" screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+        {SYNTH_SECTIONS.map((section) => (
+          <Tab.Screen key={section} name={section} component={SectionScreen} />
+        ))}
+      </Tab.Navigator>
+    </PreloadIndexContext>
   );
 }
