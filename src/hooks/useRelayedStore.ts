@@ -1,12 +1,12 @@
 import { useLayoutEffect, useMemo } from "react";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-/** When subscribers hear of a change: at once, when the JavaScript thread is idle, or not in this mode. */
+/** When subscribers are notified of a change: at once, when the JavaScript thread is idle, or not in this mode. */
 export type RelayMode = "immediate" | "idle" | "paused";
 
 /**
  * Returns a view of `store` for content that can be hidden, so that its renders do not delay the visible content.
- * Reads and writes are never delayed, and a change to `immediate` reports what was missed before the next frame.
+ * Reads and writes are never delayed, and a change to `immediate` renders what was missed at once.
  */
 export function useRelayedStore<State>(store: StoreApi<State>, mode: RelayMode): StoreApi<State> {
   const relay = useMemo(() => createStore(() => store.getState()), [store]);

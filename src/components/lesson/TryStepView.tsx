@@ -5,9 +5,9 @@ import { applyLoudnessTrim } from "@/domain/course/loudnessTrim";
 import type { TryStep } from "@/domain/course/steps";
 import { EditedPlot } from "@/src/components/player/EditedPlot";
 import { PlotSlot } from "@/src/components/player/PlotSlot";
-import { useIsStepActive } from "@/src/components/player/useIsStepActive";
 import { useStepPlayback } from "@/src/components/player/useStepPlayback";
 import { ControlGrid } from "@/src/components/synth/ControlGrid";
+import { useIsHidden } from "@/src/hooks/useIsHidden";
 import { usePatchStore } from "@/src/hooks/usePatchStore";
 import { usePlayback } from "@/src/hooks/usePlayback";
 
@@ -16,13 +16,16 @@ import { TutorialLayout, type TutorialActions } from "./TutorialLayout";
 export function TryStepView({ step, ...actions }: TutorialActions & { step: TryStep }) {
   const { startPatch, trim } = step;
   const { setPatch, switchPatch } = usePlayback();
-  const isActive = useIsStepActive();
+  const isHidden = useIsHidden();
   const stepPlayback = useStepPlayback(step);
-  const store = usePatchStore(startPatch, (patch) => setPatch(applyLoudnessTrim(patch, trim)));
+  const store = usePatchStore(startPatch, (patch) => {
+    // A drag can outlast a second finger's tap on Continue.
+    if (!isHidden) setPatch(applyLoudnessTrim(patch, trim));
+  });
 
   useLayoutEffect(() => {
-    if (isActive) switchPatch(applyLoudnessTrim(startPatch, trim));
-  }, [isActive, startPatch, trim, switchPatch]);
+    if (!isHidden) switchPatch(applyLoudnessTrim(startPatch, trim));
+  }, [isHidden, startPatch, trim, switchPatch]);
 
   return (
     <TutorialLayout step={step} overline="Try it" stepPlayback={stepPlayback} {...actions}>

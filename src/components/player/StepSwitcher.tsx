@@ -3,39 +3,36 @@ import { StyleSheet, View } from "react-native";
 
 import { IsHiddenContext } from "@/src/hooks/useIsHidden";
 
-import { IsStepActiveContext } from "./useIsStepActive";
-
 /** Both views need a `key`. A view keeps its state when it moves from `nextStep` to `children`. */
 type StepSwitcherProps = { children: ReactElement; nextStep?: ReactElement | null };
 
 /**
- * Shows one step, over the next one, which is laid out but transparent. So a tap on Continue only swaps two styles and
- * the sound. A background render then unmounts the previous step, mounts the following one and updates `IsHiddenContext`.
+ * Shows one step over the next, which is laid out but transparent, so that a tap on Continue mounts nothing. A
+ * background render then unmounts the previous step and mounts the following one.
  */
-export function StepSwitcher({ children: activeStep, nextStep = null }: StepSwitcherProps) {
-  const previousStep = useDeferredValue(activeStep);
-  const preparedStep = useDeferredValue(nextStep, null);
-  const steps = [activeStep];
-  if (previousStep.key !== activeStep.key) steps.unshift(previousStep);
-  if (preparedStep && preparedStep.key !== activeStep.key) steps.push(preparedStep);
+export function StepSwitcher({ children: shownStep, nextStep = null }: StepSwitcherProps) {
+  const deferredShownStep = useDeferredValue(shownStep);
+  const deferredNextStep = useDeferredValue(nextStep, null);
+  const steps = [shownStep];
+  if (deferredShownStep.key !== shownStep.key) steps.unshift(deferredShownStep);
+  if (deferredNextStep && deferredNextStep.key !== shownStep.key) steps.push(deferredNextStep);
 
-  return (
-    <View className="flex-1">
-      {steps.map((step) => (
-        <View
-          key={step.key}
-          // The active step must be a native view, so that it takes the touches above the other one.
-          collapsable={false}
-          aria-hidden={step !== activeStep}
-          style={[StyleSheet.absoluteFill, step !== activeStep && styles.inactive]}
-        >
-          <IsStepActiveContext value={step === activeStep}>
-            <IsHiddenContext value={step.key === preparedStep?.key}>{step}</IsHiddenContext>
-          </IsStepActiveContext>
-        </View>
-      ))}
-    </View>
-  );
+  function renderStep(step: ReactElement) {
+    const isHidden = step !== shownStep;
+    return (
+      <View
+        key={step.key}
+        // The shown step must be a native view, so that no touch reaches the step behind it.
+        collapsable={false}
+        aria-hidden={isHidden}
+        style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}
+      >
+        <IsHiddenContext value={isHidden}>{step}</IsHiddenContext>
+      </View>
+    );
+  }
+
+  return <View className="flex-1">{steps.map(renderStep)}</View>;
 }
 
-const styles = StyleSheet.create({ inactive: { opacity: 0, zIndex: -1 } });
+const styles = StyleSheet.create({ hidden: { opacity: 0, zIndex: -1 } });

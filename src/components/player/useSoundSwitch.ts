@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent, useLayoutEffect, useState } from "react";
 
 import { calculateListeningSeconds, calculateSwitchDelaySeconds } from "@/domain/lesson/listening";
 import type { PatchParams } from "@/domain/synth/patchParams";
+import { useIsHidden } from "@/src/hooks/useIsHidden";
 import { useIsSequencePlaying, usePlayback, usePlaybackState } from "@/src/hooks/usePlayback";
 
-import { useIsStepActive } from "./useIsStepActive";
 import type { StepPlayback } from "./useStepPlayback";
 
 type SoundSwitchOptions<Sound> = {
@@ -32,10 +32,10 @@ export function useSoundSwitch<Sound>(
 ): SoundSwitch<Sound> {
   const { autoplaySeconds } = options;
   const { switchPatch, getPositionSeconds } = usePlayback();
-  const isActive = useIsStepActive();
+  const isHidden = useIsHidden();
   const isPlaying = useIsSequencePlaying();
   const isAudible = usePlaybackState(
-    (state) => isActive && state.status === "running" && state.sequence === sequence,
+    (state) => !isHidden && state.status === "running" && state.sequence === sequence,
   );
   const isNarrating = usePlaybackState(({ cue }) => cue !== null);
   const [selectedSound, setSelectedSound] = useState(options.initialSound);
@@ -48,8 +48,8 @@ export function useSoundSwitch<Sound>(
 
   const applySound = useEffectEvent((sound: Sound) => switchPatch(options.getPatch(sound)));
   useLayoutEffect(() => {
-    if (isActive) applySound(selectedSound);
-  }, [isActive, selectedSound]);
+    if (!isHidden) applySound(selectedSound);
+  }, [isHidden, selectedSound]);
 
   useEffect(() => {
     if (!isAudible || isSelectedHeard) return;

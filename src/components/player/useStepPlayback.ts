@@ -3,9 +3,8 @@ import { useCallback, useMemo, useState } from "react";
 
 import type { Step } from "@/domain/course/steps";
 import type { Sequence } from "@/domain/synth/sequence";
+import { useIsHidden } from "@/src/hooks/useIsHidden";
 import { usePlayback } from "@/src/hooks/usePlayback";
-
-import { useIsStepActive } from "./useIsStepActive";
 
 export type StepPlayback = {
   sequence: Sequence;
@@ -19,7 +18,7 @@ export type StepPlayback = {
 /** Starts a step's sequence and narration. The sequence outlasts the step, so that the music has no gap. */
 export function useStepPlayback({ id, sequence }: Pick<Step, "id" | "sequence">): StepPlayback {
   const { playSequence, stopSequence, playNarration, stopNarration } = usePlayback();
-  const isActive = useIsStepActive();
+  const isHidden = useIsHidden();
   const [isKeyboardOn, setKeyboardOn] = useState(false);
 
   const playSound = useCallback(() => {
@@ -29,15 +28,15 @@ export function useStepPlayback({ id, sequence }: Pick<Step, "id" | "sequence">)
 
   useFocusEffect(
     useCallback(() => {
-      if (isActive) playSound();
-    }, [isActive, playSound]),
+      if (!isHidden) playSound();
+    }, [isHidden, playSound]),
   );
   useFocusEffect(
     useCallback(() => {
-      if (!isActive) return;
+      if (isHidden) return;
       playNarration(id);
       return stopNarration;
-    }, [isActive, id, playNarration, stopNarration]),
+    }, [isHidden, id, playNarration, stopNarration]),
   );
 
   return useMemo(

@@ -1,8 +1,12 @@
+import { useDeferredValue } from "react";
 import { Platform, Pressable, type StyleProp, type ViewStyle } from "react-native";
 
 import { useIsHidden } from "@/src/hooks/useIsHidden";
 
 import { MultiTouchPressable, type MultiTouchPressableProps } from "./MultiTouchPressable";
+
+/** iOS cancels a press when any finger moves outside this distance, in points, even a finger on a key. */
+const MULTI_TOUCH_RETENTION_OFFSET = 2000;
 
 export type TouchableProps = Omit<MultiTouchPressableProps, "style"> & {
   /** What a screen reader says. */
@@ -20,13 +24,17 @@ export function Touchable({
   className = "",
   ...props
 }: TouchableProps) {
-  const isHidden = useIsHidden();
+  // Showing a step need not wait for each of its buttons to render.
+  const isFocusable = !useDeferredValue(useIsHidden());
   const Component = isMultiTouch && Platform.OS === "android" ? MultiTouchPressable : Pressable;
+
   return (
     <Component
       role={role}
       aria-label={label}
-      tabIndex={isHidden ? -1 : undefined}
+      accessible={isFocusable}
+      tabIndex={isFocusable ? undefined : -1}
+      pressRetentionOffset={isMultiTouch && Platform.OS === "ios" ? MULTI_TOUCH_RETENTION_OFFSET : undefined}
       className={`active:opacity-70 ${className}`}
       {...props}
     />

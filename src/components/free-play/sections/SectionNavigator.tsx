@@ -5,6 +5,7 @@ import {
 } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { createContext, use, useState } from "react";
+import { useStore } from "zustand";
 
 import { SYNTH_SECTIONS, type SynthSection } from "@/domain/synth/controlDefinition";
 import { useFreePlayEditor } from "@/src/hooks/useFreePlayEditor";
@@ -35,13 +36,18 @@ const TAB_OPTIONS = SYNTH_SECTIONS.map((section) => ({ value: section, label: SE
 const PreloadIndexContext = createContext(0);
 
 function SectionTabBar({ state, navigation }: BottomTabBarProps) {
+  /** Each navigation renders every navigator. */
+  function selectSection(section: SynthSection) {
+    if (section !== SYNTH_SECTIONS[navigation.getState().index]) navigation.navigate(section);
+  }
+
   return (
     <Segments
       label="Synth sections"
       role="tab"
       options={TAB_OPTIONS}
       value={SYNTH_SECTIONS[state.index] ?? null}
-      onChange={navigation.navigate}
+      onChange={selectSection}
     />
   );
 }
@@ -50,7 +56,7 @@ function renderTabBar(props: BottomTabBarProps) {
   return <SectionTabBar {...props} />;
 }
 
-/** A hidden section stays mounted but hears of no edit, so that its knobs and plot do no work during a drag. */
+/** A hidden section stays mounted but is not notified of edits, so that its knobs and plot do no work during a drag. */
 function SectionScreen({ route: { name: section } }: BottomTabScreenProps<SectionParamList>) {
   const isFocused = useIsFocused();
   const isPreloaded = SYNTH_SECTIONS.indexOf(section) <= use(PreloadIndexContext);
@@ -65,9 +71,10 @@ function SectionScreen({ route: { name: section } }: BottomTabScreenProps<Sectio
 
 export function SectionNavigator() {
   const isFocused = useIsFocused();
-  // Mounting a section would delay a key or a knob.
-  const isPlaying = usePlaybackState(({ status }) => status === "starting" || status === "running");
-  const preloadIndex = useIdleCount(SYNTH_SECTIONS.length - 1, !isFocused || isPlaying);
+  const isDragging = useStore(useFreePlayEditor().patchStore, ({ dragCount }) => dragCount > 0);
+  const isOutputOn = usePlaybackState(({ status }) => status === "starting" || status === "running");
+  // Mounting a section would delay a knob or a key. After the first note, each one mounts on its first visit.
+  const preloadIndex = useIdleCount(SYNTH_SECTIONS.length - 1, !isFocused || isDragging || isOutputOn);
 
   return (
     <PreloadIndexContext value={preloadIndex}>

@@ -38,6 +38,12 @@ describe("before Continue, the next step", () => {
     expect(synthEngine.patch.filter.cutoffHz).toBe(1234);
   });
 
+  it("does not start its narration", async () => {
+    const { getPlayingAssets } = await renderLesson([{ ...FIRST_STEP, narration: undefined }, TRY]);
+
+    expect(getPlayingAssets()).toEqual(["backing"]);
+  });
+
   it("does not count its sounds as heard", async () => {
     await renderLesson([FIRST_STEP, QUESTION]);
     await playFor(10_000);

@@ -76,6 +76,7 @@ describe("before the answer", () => {
   ])(
     "shuffles the sounds: for a random number of %d, A has a cutoff of %d Hz",
     async (randomNumber, expectedHz) => {
+      // The question is shuffled when it mounts, which is one step before it is shown.
       const { synthEngine } = await renderLesson([buildNarrationStep(), buildNarrationStep(), STEP]);
       jest.spyOn(Math, "random").mockReturnValue(randomNumber);
 

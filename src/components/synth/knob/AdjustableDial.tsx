@@ -37,7 +37,7 @@ export function AdjustableDial({ store, controlId, diameter, hint, isDisabled }:
 
   return (
     <View
-      accessible
+      accessible={!isHidden}
       // iOS derives no trait from `role="slider"`.
       accessibilityRole="adjustable"
       accessibilityHint={description}
