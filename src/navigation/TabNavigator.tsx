@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { AchievementCelebration } from "@/src/components/achievements/AchievementCelebration";
@@ -19,18 +20,22 @@ function renderTabBar(props: BottomTabBarProps) {
   return <TabBar {...props} />;
 }
 
-type TabLayoutProps = { route: { name: string }; navigation: { isFocused(): boolean }; children: ReactNode };
+type TabLayoutProps = { route: { name: string }; children: ReactNode };
 
 /** A sheet would interrupt a learner at the keyboard, so Free Play leaves new achievements for the next tab. */
-function renderTabLayout({ route, navigation, children }: TabLayoutProps) {
+function TabLayout({ route, children }: TabLayoutProps) {
   return (
-    <Deferred isUrgent={navigation.isFocused()}>
+    <Deferred isUrgent={useIsFocused()}>
       <ScreenStores>
         {children}
         {route.name !== "FreePlay" && <AchievementCelebration />}
       </ScreenStores>
     </Deferred>
   );
+}
+
+function renderTabLayout(props: TabLayoutProps) {
+  return <TabLayout {...props} />;
 }
 
 export function TabNavigator() {
