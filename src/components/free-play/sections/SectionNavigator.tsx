@@ -5,7 +5,6 @@ import {
 } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { createContext, use, useState } from "react";
-import { useStore } from "zustand";
 
 import { SYNTH_SECTIONS, type SynthSection } from "@/domain/synth/controlDefinition";
 import { useFreePlayEditor } from "@/src/hooks/useFreePlayEditor";
@@ -71,10 +70,9 @@ function SectionScreen({ route: { name: section } }: BottomTabScreenProps<Sectio
 
 export function SectionNavigator() {
   const isFocused = useIsFocused();
-  const isDragging = useStore(useFreePlayEditor().patchStore, ({ dragCount }) => dragCount > 0);
   const isOutputOn = usePlaybackState(({ status }) => status === "starting" || status === "running");
-  // Mounting a section would delay a knob or a key. After the first note, each one mounts on its first visit.
-  const preloadIndex = useIdleCount(SYNTH_SECTIONS.length - 1, !isFocused || isDragging || isOutputOn);
+  // Mounting a section would delay a key. After the first note, each one mounts on its first visit.
+  const preloadIndex = useIdleCount(SYNTH_SECTIONS.length - 1, !isFocused || isOutputOn);
 
   return (
     <PreloadIndexContext value={preloadIndex}>
