@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 
-import { useIsHidden } from "./useIsHidden";
+import { useDeferredIsHidden } from "./useIsHidden";
 
 /** On iOS, an announcement that is not queued cuts off the one before it. */
 export function announceMessage(message: string): void {
@@ -11,7 +11,7 @@ export function announceMessage(message: string): void {
 
 /** Has a screen reader say `message` when it appears or changes. */
 export function useAnnouncement(message: string | undefined): void {
-  const isHidden = useIsHidden();
+  const isHidden = useDeferredIsHidden();
 
   useEffect(() => {
     if (message && !isHidden) announceMessage(message);

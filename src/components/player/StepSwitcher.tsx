@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { IsHiddenContext } from "@/src/hooks/useIsHidden";
+import { DeferredIsHiddenContext, IsHiddenContext } from "@/src/hooks/useIsHidden";
 
 /** Both views need a `key`. A view keeps its state when it moves from `nextStep` to `children`. */
 type StepSwitcherProps = { children: ReactElement; nextStep?: ReactElement | null };
@@ -27,7 +27,9 @@ export function StepSwitcher({ children: shownStep, nextStep = null }: StepSwitc
         aria-hidden={isHidden}
         style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}
       >
-        <IsHiddenContext value={isHidden}>{step}</IsHiddenContext>
+        <IsHiddenContext value={isHidden}>
+          <DeferredIsHiddenContext value={step.key !== deferredShownStep.key}>{step}</DeferredIsHiddenContext>
+        </IsHiddenContext>
       </View>
     );
   }

@@ -35,7 +35,7 @@ export function useSoundSwitch<Sound>(
   const isHidden = useIsHidden();
   const isPlaying = useIsSequencePlaying();
   const isAudible = usePlaybackState(
-    (state) => !isHidden && state.status === "running" && state.sequence === sequence,
+    (state) => !isHidden && state.status === "running" && state.sequence !== null,
   );
   const isNarrating = usePlaybackState(({ cue }) => cue !== null);
   const [selectedSound, setSelectedSound] = useState(options.initialSound);

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { useIsHidden } from "@/src/hooks/useIsHidden";
+import { useDeferredIsHidden } from "@/src/hooks/useIsHidden";
 
 import { MOTION_MS } from "./tokens";
 
@@ -22,7 +22,7 @@ type EntranceProps = {
 
 /** Fades its children in when it mounts in view. Reanimated skips the animation under Reduce Motion. */
 export function Entrance({ children, fromOffsetY = 0, fromScale = 1, delayMs = 0, style }: EntranceProps) {
-  const progress = useSharedValue(useIsHidden() ? 1 : 0);
+  const progress = useSharedValue(useDeferredIsHidden() ? 1 : 0);
 
   useEffect(() => {
     progress.set(withDelay(delayMs, withTiming(1, { duration: MOTION_MS.normal })));

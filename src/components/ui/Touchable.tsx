@@ -1,7 +1,6 @@
-import { useDeferredValue } from "react";
 import { Platform, Pressable, type StyleProp, type ViewStyle } from "react-native";
 
-import { useIsHidden } from "@/src/hooks/useIsHidden";
+import { useDeferredIsHidden } from "@/src/hooks/useIsHidden";
 
 import { MultiTouchPressable, type MultiTouchPressableProps } from "./MultiTouchPressable";
 
@@ -24,8 +23,7 @@ export function Touchable({
   className = "",
   ...props
 }: TouchableProps) {
-  // Showing a step need not wait for each of its buttons to render.
-  const isFocusable = !useDeferredValue(useIsHidden());
+  const isFocusable = !useDeferredIsHidden();
   const Component = isMultiTouch && Platform.OS === "android" ? MultiTouchPressable : Pressable;
 
   return (

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { getControlDefinition } from "@/domain/synth/controls";
 import { formatControlValue } from "@/domain/synth/formatting";
 import { getKnobPosition } from "@/domain/synth/knobPositions";
-import { useIsHidden } from "@/src/hooks/useIsHidden";
+import { useDeferredIsHidden } from "@/src/hooks/useIsHidden";
 
 import { createStepHandlers } from "../../ui/stepHandlers";
 import type { ControlProps } from "../controlProps";
@@ -24,7 +24,7 @@ type AdjustableDialProps = Pick<ControlProps, "store" | "controlId" | "hint" | "
 /** The part of a knob that a screen reader or a hardware keyboard adjusts. */
 export function AdjustableDial({ store, controlId, diameter, hint, isDisabled }: AdjustableDialProps) {
   const { name, description } = getControlDefinition(controlId);
-  const isHidden = useIsHidden();
+  const isHidden = useDeferredIsHidden();
   const valueText = useStore(store, ({ labelPatch }) => formatControlValue(labelPatch, controlId));
   const percent = useStore(store, ({ labelPatch }) =>
     Math.round(100 * getKnobPosition(labelPatch, controlId)),
