@@ -66,6 +66,15 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
   await migrateDatabase(databaseUrl);
 }
 
+/** `WITH (FORCE)` fails for a role that is not a superuser while autovacuum is connected. A plain drop stops autovacuum. */
+async function dropDatabase(serverUrl: string, name: string): Promise<void> {
+  await runMaintenanceStatement(
+    serverUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${name}' AND usename = current_user`,
+  );
+  await runMaintenanceStatement(serverUrl, `DROP DATABASE IF EXISTS ${name}`);
+}
+
 export type TemporaryDatabase = { url: string; drop(): Promise<void> };
 
 /** Creates a migrated database with a random name, on the PostgreSQL server of DATABASE_URL. */
@@ -78,6 +87,6 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   await migrateDatabase(url);
   return {
     url,
-    drop: () => runMaintenanceStatement(serverUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
+    drop: () => dropDatabase(serverUrl, name),
   };
 }
