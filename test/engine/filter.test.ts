@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { calculateFilterGainDb } from "@/domain/synth/filterResponse";
+import { createFilterResponse } from "@/domain/synth/filterResponse";
 import { FILTER_TYPES } from "@/domain/synth/patchParams";
 
 import { convertNoteToHz, NOISE, renderNote, renderSpectrum, SINE } from "./support/renderNote";
@@ -73,7 +73,7 @@ it("matches the response that the app plots", () => {
     resonance: fc.integer({ min: 0, max: 100 }).map((percent) => percent / 100),
   });
   const property = fc.property(filters, fc.integer({ min: 79, max: 120 }), (filter, noteNumber) => {
-    const expectedGainDb = calculateFilterGainDb(filter, convertNoteToHz(noteNumber));
+    const expectedGainDb = createFilterResponse(filter)(convertNoteToHz(noteNumber));
 
     expect(measureGainDb({ filter }, noteNumber)).toBeCloseTo(expectedGainDb, 0);
   });

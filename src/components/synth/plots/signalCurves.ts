@@ -1,6 +1,6 @@
 import { clamp } from "@/domain/math";
 import { createSeededRandom } from "@/domain/random";
-import { calculateFilterGainDb } from "@/domain/synth/filterResponse";
+import { createFilterResponse } from "@/domain/synth/filterResponse";
 import { calculateLfoValue } from "@/domain/synth/lfoCurve";
 import type { LfoShape, PatchParams, Wavetable } from "@/domain/synth/patchParams";
 import { getWavetableCycle } from "@/src/data/wavetableCycles";
@@ -95,8 +95,9 @@ export function getCycleCount(rateHz: number): number {
 /** Uses the frequency axis of the engine's spectrum. */
 export function createFilterCurve(filter: PatchParams["filter"]): Curve {
   const { min, max } = FILTER_AXIS_DB;
+  const calculateGainDb = createFilterResponse(filter);
   return (x) => {
-    const gainDb = calculateFilterGainDb(filter, SPECTRUM_MIN_HZ * (SPECTRUM_MAX_HZ / SPECTRUM_MIN_HZ) ** x);
+    const gainDb = calculateGainDb(SPECTRUM_MIN_HZ * (SPECTRUM_MAX_HZ / SPECTRUM_MIN_HZ) ** x);
     return mixValues(-1, 1, (gainDb - min) / (max - min));
   };
 }

@@ -20,16 +20,16 @@ export function findCornerIndexes(values: readonly number[], tolerance: number):
   let maxSlope = Infinity;
 
   for (let index = 1; index < values.length; index++) {
-    const getSlope = (offset: number) =>
-      (values[index]! + offset - values[startIndex]!) / (index - startIndex);
-    if (getSlope(0) < minSlope || getSlope(0) > maxSlope) {
+    const slope = (values[index]! - values[startIndex]!) / (index - startIndex);
+    if (slope < minSlope || slope > maxSlope) {
       startIndex = index - 1;
       cornerIndexes.push(startIndex);
       minSlope = -Infinity;
       maxSlope = Infinity;
     }
-    minSlope = Math.max(minSlope, getSlope(-tolerance));
-    maxSlope = Math.min(maxSlope, getSlope(tolerance));
+    const rise = values[index]! - values[startIndex]!;
+    minSlope = Math.max(minSlope, (rise - tolerance) / (index - startIndex));
+    maxSlope = Math.min(maxSlope, (rise + tolerance) / (index - startIndex));
   }
   return [...cornerIndexes, values.length - 1];
 }
