@@ -7,30 +7,33 @@ import type { PatchStore } from "@/src/stores/patchStore";
 
 import { SharedPath } from "../ui/line-art/SharedPath";
 
-type PatchPathProps = GProps & {
+type PatchPathProps<Input> = GProps & {
   store: PatchStore;
+  /** Returns what the path depends on. An edit that leaves it identical builds no path. */
+  selectInput: (patch: PatchParams) => Input;
   /** Returns SVG path data. */
-  buildPath: (patch: PatchParams) => string;
+  buildPath: (input: Input) => string;
 };
 
 /** A path that follows the patch in `store`, so that a frame of a drag needs no React render. */
-export function PatchPath({ store, buildPath, ...paintProps }: PatchPathProps) {
-  const pathData = useSharedValue(() => buildPath(store.getState().patch));
+export function PatchPath<Input>({ store, selectInput, buildPath, ...paintProps }: PatchPathProps<Input>) {
+  const pathData = useSharedValue(() => buildPath(selectInput(store.getState().patch)));
 
   useEffect(() => {
-    let currentPatch = store.getState().patch;
+    let currentInput = selectInput(store.getState().patch);
     // Reading a shared value would wait for the UI thread.
-    let currentPath = buildPath(currentPatch);
+    let currentPath = buildPath(currentInput);
     pathData.set(currentPath);
 
     return store.subscribe(({ patch }) => {
-      if (patch === currentPatch) return;
-      const path = buildPath(patch);
+      const input = selectInput(patch);
+      if (input === currentInput) return;
+      const path = buildPath(input);
       if (path !== currentPath) pathData.set(path);
-      currentPatch = patch;
+      currentInput = input;
       currentPath = path;
     });
-  }, [store, buildPath, pathData]);
+  }, [store, selectInput, buildPath, pathData]);
 
   return (
     <G {...paintProps}>

@@ -57,17 +57,17 @@ export function EnvelopeEditor({ store, envelopeId }: { store: PatchStore; envel
             <EnvelopeGraph store={store} envelopeId={envelopeId} size={size} inset={GRAPH_INSET}>
               <PatchPath
                 store={store}
-                buildPath={(patch) => buildHandlesPath(getHandles(patch[envelopeId], size))}
+                selectInput={(patch) => patch[envelopeId]}
+                buildPath={(envelope) => buildHandlesPath(getHandles(envelope, size))}
                 fill={COLORS.darkPanel}
                 {...HANDLE_STROKE}
               />
               {draggedStage && (
                 <PatchPath
                   store={store}
-                  buildPath={(patch) =>
-                    buildHandlesPath(
-                      getHandles(patch[envelopeId], size).filter(({ stage }) => stage === draggedStage),
-                    )
+                  selectInput={(patch) => patch[envelopeId]}
+                  buildPath={(envelope) =>
+                    buildHandlesPath(getHandles(envelope, size).filter(({ stage }) => stage === draggedStage))
                   }
                   fill={COLORS.accent}
                   {...HANDLE_STROKE}

@@ -48,7 +48,8 @@ export function WavetableStack({ store, oscillator, size }: WavetableStackProps)
         ))}
         <PatchPath
           store={store}
-          buildPath={(patch) => buildFramePath(patch[oscillator], size)}
+          selectInput={(patch) => patch[oscillator].position}
+          buildPath={(position) => buildFramePath({ wavetable, position }, size)}
           stroke={COLORS.accent}
           strokeWidth={STROKE_WIDTH}
         />

@@ -6,12 +6,13 @@ import { createPatchStore } from "@/src/stores/patchStore";
 
 import { PatchPath } from "../PatchPath";
 
-const buildFmPath = ({ fm }) => `M0 0H${fm}`;
+const selectFm = ({ fm }) => fm;
+const buildFmPath = (fm) => `M0 0H${fm}`;
 
-function renderPath() {
+function renderPath(buildPath = buildFmPath) {
   jest.useFakeTimers();
   const store = createPatchStore(INIT_PATCH, () => {});
-  render(<PatchPath store={store} buildPath={buildFmPath} />);
+  render(<PatchPath store={store} selectInput={selectFm} buildPath={buildPath} />);
   return store;
 }
 
@@ -34,10 +35,20 @@ it("follows an edit", () => {
   expect(getPathData()).toBe("M0 0H0.5");
 });
 
+it("builds no path for an edit that leaves its input unchanged", () => {
+  const buildPath = jest.fn(buildFmPath);
+  const store = renderPath(buildPath);
+  buildPath.mockClear();
+
+  store.getState().setControl("ring", 0.5);
+
+  expect(buildPath).not.toHaveBeenCalled();
+});
+
 it("redraws when its path builder changes", () => {
   const store = renderPath();
 
-  screen.rerender(<PatchPath store={store} buildPath={() => "M0 0V9"} />);
+  screen.rerender(<PatchPath store={store} selectInput={selectFm} buildPath={() => "M0 0V9"} />);
 
   expect(getPathData()).toBe("M0 0V9");
 });

@@ -68,6 +68,7 @@ function HintArc({ store, controlId, hint }: DialProps) {
 export function KnobDial({ store, controlId, hint, diameter }: DialProps & { diameter: number }) {
   const isModulated = useStore(store, ({ patch }) => getModulationRange(patch, controlId) !== undefined);
   const trackWidth = diameter >= LARGE_DIAMETER ? 5.5 : 7;
+  const selectPosition = (patch: PatchParams) => getKnobPosition(patch, controlId);
 
   return (
     <Canvas width={diameter} height={diameter} viewBox="-50 -50 100 100">
@@ -80,15 +81,15 @@ export function KnobDial({ store, controlId, hint, diameter }: DialProps & { dia
       {hint && <HintArc store={store} controlId={controlId} hint={hint} />}
       <PatchPath
         store={store}
-        buildPath={(patch) =>
-          buildArcPath(getKnobOrigin(controlId), getKnobPosition(patch, controlId), TRACK_RADIUS)
-        }
+        selectInput={selectPosition}
+        buildPath={(position) => buildArcPath(getKnobOrigin(controlId), position, TRACK_RADIUS)}
         stroke={COLORS.accent}
         strokeWidth={trackWidth}
       />
       {isModulated && (
         <PatchPath
           store={store}
+          selectInput={(patch) => patch}
           buildPath={(patch) =>
             buildRangePath(patch, controlId, getModulationRange(patch, controlId), MODULATION_RADIUS)
           }
@@ -100,7 +101,8 @@ export function KnobDial({ store, controlId, hint, diameter }: DialProps & { dia
       <Circle r={CAP_RADIUS} fill={COLORS.white} />
       <PatchPath
         store={store}
-        buildPath={(patch) => buildPointerPath(getKnobPosition(patch, controlId))}
+        selectInput={selectPosition}
+        buildPath={buildPointerPath}
         stroke={COLORS.text}
         strokeWidth={trackWidth * 0.7}
       />

@@ -40,7 +40,8 @@ export function EnvelopeGraph({
       />
       <PatchPath
         store={store}
-        buildPath={(patch) => buildCurvePath(createEnvelopeOutline(patch[envelopeId]), { ...size, inset })}
+        selectInput={(patch) => patch[envelopeId]}
+        buildPath={(envelope) => buildCurvePath(createEnvelopeOutline(envelope), { ...size, inset })}
         fill={COLORS.white}
         fillOpacity={0.08}
         stroke={COLORS.accent}

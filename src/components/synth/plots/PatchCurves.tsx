@@ -33,11 +33,13 @@ export function PatchCurves({
     <Canvas {...size}>
       <PatchPath
         store={store}
+        selectInput={(patch) => patch}
         buildPath={(patch) => joinCurves(drawPatch(patch).slice(1))}
         {...getFaintStroke(faintColor ?? COLORS.accent, strokeWidth)}
       />
       <PatchPath
         store={store}
+        selectInput={(patch) => patch}
         buildPath={(patch) => joinCurves(drawPatch(patch).slice(0, 1))}
         stroke={COLORS.accent}
         strokeWidth={strokeWidth}
