@@ -30,6 +30,13 @@ export async function startDrag(targetId: string, start = { x: 0, y: 0 }) {
   };
 }
 
+/** A touch that never moves far enough to start a drag. */
+export async function touchKnob(controlId: string) {
+  const emitEvent = (event: object) => emitGestureEvent(`drag:${controlId}`, { x: 0, y: 0, ...event });
+  await emitEvent({ oldState: State.UNDETERMINED, state: State.BEGAN });
+  return { release: () => emitEvent({ oldState: State.BEGAN, state: State.FAILED }) };
+}
+
 export async function dragControl(
   targetId: string,
   offset: { x?: number; y?: number },

@@ -16,9 +16,12 @@ export type DragHandlers = {
   onBegin(event: PanGestureHandlerEventPayload): void;
   onChange(event: PanGestureHandlerEventPayload & PanGestureChangeEventPayload): void;
   onActiveChange(isActive: boolean): void;
+  /** Runs when the touch ends, whether or not it became a drag. */
+  onFinalize?(): void;
 };
 
-function createDrag(store: PatchStore, { testId, onBegin, onChange, onActiveChange }: DragHandlers) {
+function createDrag(store: PatchStore, handlers: DragHandlers) {
+  const { testId, onBegin, onChange, onActiveChange, onFinalize } = handlers;
   // Babel compiles gesture callbacks as worklets, which copy the variables that they capture. An object is shared.
   const state = { isActive: false };
 
@@ -29,6 +32,7 @@ function createDrag(store: PatchStore, { testId, onBegin, onChange, onActiveChan
   }
 
   function finishDrag() {
+    onFinalize?.();
     if (!state.isActive) return;
     state.isActive = false;
     store.getState().endDrag();

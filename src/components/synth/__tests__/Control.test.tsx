@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { createPatch } from "@/domain/synth/patch";
 import { buildFullMatrixPatch } from "@/test/builders/patches";
-import { dragControl, getKnob, runAccessibilityAction, startDrag } from "@/test/synthGestures";
+import { dragControl, getKnob, runAccessibilityAction, startDrag, touchKnob } from "@/test/synthGestures";
 
 import { Control } from "../Control";
 import { renderSynthPart } from "./renderSynthPart";
@@ -80,6 +80,23 @@ describe("a knob", () => {
     await drag.moveBy({ y: -60 });
 
     expect(screen.getAllByText("30%", { hidden: true })).toHaveLength(2);
+  });
+
+  it("repeats its value from touch-down", async () => {
+    renderControl("fm", { fm: 0.2 });
+
+    await touchKnob("fm");
+
+    expect(screen.getAllByText("20%", { hidden: true })).toHaveLength(2);
+  });
+
+  it("stops repeating its value after a touch that did not move", async () => {
+    renderControl("fm", { fm: 0.2 });
+    const touch = await touchKnob("fm");
+
+    await touch.release();
+
+    expect(screen.getAllByText("20%", { hidden: true })).toHaveLength(1);
   });
 
   it("ends its drag when the finger lifts", async () => {

@@ -1,21 +1,15 @@
-import { useMemo, useState } from "react";
 import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
+import { GestureDetector } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 
 import { canSetControl } from "@/domain/synth/modulation";
 
-import { playHaptic } from "../../ui/haptics";
 import { ControlFrame } from "../ControlFrame";
 import { ControlLabel } from "../ControlLabel";
 import { KNOB_DIAMETERS, type ControlProps } from "../controlProps";
-import { usePatchDrag, type DragHandlers } from "../usePatchDrag";
 import { AdjustableDial } from "./AdjustableDial";
-import { createKnobDrag } from "./knobDrag";
-import { getBubbleRise, ValueBubble } from "./ValueBubble";
-
-const DOUBLE_TAP_MAX_DELAY_MS = 300;
+import { useKnobGesture } from "./useKnobGesture";
+import { ValueBubble } from "./ValueBubble";
 
 type KnobProps = ControlProps & { isLabelBeside?: boolean };
 
@@ -23,36 +17,7 @@ type KnobProps = ControlProps & { isLabelBeside?: boolean };
 export function Knob({ isLabelBeside = false, ...props }: KnobProps) {
   const { store, controlId, size = "medium", label, hint, isHighlighted } = props;
   const isDisabled = useStore(store, ({ patch }) => props.isDisabled || !canSetControl(patch, controlId));
-  const [isDragging, setIsDragging] = useState(false);
-  const bubbleRise = useSharedValue(0);
-
-  const dragHandlers = useMemo((): DragHandlers => {
-    const drag = createKnobDrag(store, controlId);
-    return {
-      testId: `drag:${controlId}`,
-      onActiveChange: setIsDragging,
-      onBegin({ y }) {
-        drag.readPosition();
-        bubbleRise.set(getBubbleRise(y));
-      },
-      onChange({ changeY, translationX, y }) {
-        drag.moveFinger(changeY, translationX);
-        bubbleRise.set(getBubbleRise(y));
-      },
-    };
-  }, [store, controlId, bubbleRise]);
-
-  const dragGesture = usePatchDrag(store, dragHandlers).enabled(!isDisabled);
-  const resetGesture = Gesture.Tap()
-    .withTestId(`reset:${controlId}`)
-    .enabled(!isDisabled && !isDragging)
-    .runOnJS(true)
-    .numberOfTaps(2)
-    .maxDelay(DOUBLE_TAP_MAX_DELAY_MS)
-    .onStart(() => {
-      store.getState().resetControl(controlId);
-      playHaptic("tick");
-    });
+  const { gesture, isTouched, fingerYStore } = useKnobGesture(store, controlId, isDisabled);
 
   return (
     <ControlFrame
@@ -60,7 +25,7 @@ export function Knob({ isLabelBeside = false, ...props }: KnobProps) {
       isDisabled={isDisabled}
       className={isLabelBeside ? "flex-1 flex-row items-center gap-3" : "items-center py-0.5"}
     >
-      <GestureDetector gesture={Gesture.Race(dragGesture, resetGesture)}>
+      <GestureDetector gesture={gesture}>
         <View collapsable={false}>
           <AdjustableDial
             store={store}
@@ -69,7 +34,7 @@ export function Knob({ isLabelBeside = false, ...props }: KnobProps) {
             hint={hint}
             isDisabled={isDisabled}
           />
-          {isDragging && <ValueBubble store={store} controlId={controlId} rise={bubbleRise} />}
+          {isTouched && <ValueBubble store={store} controlId={controlId} fingerYStore={fingerYStore} />}
         </View>
       </GestureDetector>
       <ControlLabel
