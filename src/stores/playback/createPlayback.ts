@@ -152,6 +152,7 @@ export function createPlayback(
       else output.start();
     },
     stopNarration() {
+      if (!getState().cue) return;
       narrator.stop();
       mixer.setDucking(false);
       setState({ cue: null });
