@@ -37,7 +37,8 @@ async function startPushThatWaitsToWrite() {
   const batch = { events: [buildLessonCompletion()], records: [] };
   const lock = await blockWrites(server, learner.user.id);
   const outcome = client.post("/sync", batch).then(getOutcome, () => "no response");
-  await lock.waitUntilBlocked();
+  const firstResult = await Promise.race([lock.waitUntilBlocked().then(() => "blocked"), outcome]);
+  expect(firstResult).toBe("blocked");
   return { learner, client, stop, batch, lock, outcome };
 }
 
